@@ -1,0 +1,3 @@
+module.exports = function withAlerts(config) {
+  return config;
+};
