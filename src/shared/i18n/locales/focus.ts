@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const focusMessages = defineMessages({ en: {}, fr: {}, ar: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const notificationsMessages = defineMessages({ en: {}, fr: {}, ar: {} });

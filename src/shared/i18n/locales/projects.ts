@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const projectsMessages = defineMessages({ en: {}, fr: {}, ar: {} });

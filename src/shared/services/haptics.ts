@@ -1,0 +1,1 @@
+export type HapticKind = 'selection' | 'confirmation' | 'success' | 'warning' | 'error';

@@ -1,0 +1,1 @@
+export type UpgradeServices = Record<never, never>;
