@@ -1,0 +1,1 @@
+export { FocusRouteScreen as default } from '@/features/focus/FocusRouteScreen';

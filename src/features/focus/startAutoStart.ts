@@ -1,0 +1,5 @@
+import type { Runtime } from '@/shared/store/runtime';
+
+export function startAutoStart(_runtime: Runtime): () => void {
+  return () => undefined;
+}

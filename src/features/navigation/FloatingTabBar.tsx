@@ -1,0 +1,84 @@
+import { clsx } from 'clsx';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import Sun from 'lucide-react-native/icons/sun';
+import { View } from 'react-native';
+
+import { RunningTimerBar } from '@/features/focus/RunningTimerBar';
+import { AppText } from '@/shared/components/AppText';
+import { PressTarget } from '@/shared/components/PressTarget';
+import { ThemedIcon } from '@/shared/components/ThemedIcon';
+import { useHaptics } from '@/shared/hooks/useHaptics';
+import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { SHADOWS } from '@/shared/theme/tokens';
+
+export const TABS = [
+  { name: 'index', icon: Sun, labelKey: 'common.tabToday' },
+  { name: 'tasks', icon: ListChecks, labelKey: 'common.tabTasks' },
+  { name: 'plan', icon: CalendarDays, labelKey: 'common.tabPlan' },
+  { name: 'progress', icon: ChartColumn, labelKey: 'common.tabProgress' },
+  { name: 'settings', icon: Settings2, labelKey: 'common.tabSettings' },
+] as const;
+
+interface FloatingTabBarProps extends BottomTabBarProps {
+  onHeightChange: (height: number) => void;
+}
+
+export function FloatingTabBar({ state, navigation, insets, onHeightChange }: FloatingTabBarProps) {
+  const { t } = useLocalizer();
+  const playHaptic = useHaptics();
+  const activeName = state.routes[state.index]?.name;
+  return (
+    <View
+      pointerEvents="box-none"
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      className="absolute bottom-0 w-full max-w-content gap-2 self-center px-4"
+      style={{ paddingBottom: Math.max(insets.bottom, 16) }}
+    >
+      <RunningTimerBar />
+      <View
+        role="tablist"
+        className="flex-row rounded-full border border-outline bg-card p-[5px]"
+        style={SHADOWS.floating}
+      >
+        {TABS.map(({ name, icon, labelKey }) => {
+          const isActive = name === activeName;
+          const color = isActive ? 'accent' : 'secondary';
+          return (
+            <PressTarget
+              key={name}
+              role="tab"
+              aria-label={t(labelKey)}
+              aria-selected={isActive}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(labelKey)}
+              onPress={() => {
+                playHaptic('selection');
+                navigation.navigate(name);
+              }}
+              className={clsx(
+                'min-h-[50px] flex-auto items-center justify-center gap-0.5 rounded-full px-1',
+                isActive ? 'bg-tint' : 'bg-transparent',
+              )}
+            >
+              <ThemedIcon icon={icon} color={color} />
+              <AppText
+                variant="tiny"
+                weight="semibold"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+                adjustsFontSizeToFit
+              >
+                {t(labelKey)}
+              </AppText>
+            </PressTarget>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Runtime } from '@/shared/store/runtime';
+
+export function startAlertSync(_runtime: Runtime): () => void {
+  return () => undefined;
+}

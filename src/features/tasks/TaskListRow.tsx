@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { Task } from '@/domain/schemas/task';
+import { findProject } from '@/domain/tasks/projects';
+import { PlayButton } from '@/features/focus/PlayButton';
+import { useSessionLauncher } from '@/features/focus/useSessionLauncher';
+import { AppText } from '@/shared/components/AppText';
+import { CheckCircle } from '@/shared/components/CheckCircle';
+import { EnergyLabel } from '@/shared/components/EnergyLabel';
+import { PressTarget } from '@/shared/components/PressTarget';
+import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { routes } from '@/shared/navigation/routes';
+import { useAppState } from '@/shared/store/RuntimeContext';
+
+import { useTaskStatusChange } from './useTaskStatusChange';
+
+/** A task with its done checkbox and its play button. The row opens Task Detail. */
+export const TaskListRow = memo(function TaskListRow({ task }: { task: Task }) {
+  const { t, formatMinutes, joinDetails } = useLocalizer();
+  const changeStatus = useTaskStatusChange();
+  const { startDefaultPreset } = useSessionLauncher();
+  const projectName = useAppState(({ data }) => findProject(data.projects, task.projectId)?.name);
+  const { id, title, energy, status, subtasks } = task;
+  const details = joinDetails([
+    formatMinutes(task.estimateMin),
+    subtasks.length > 0 &&
+      t('tasks.subtaskProgress', {
+        done: subtasks.filter((subtask) => subtask.done).length,
+        count: subtasks.length,
+      }),
+    projectName,
+  ]);
+
+  return (
+    <View className="flex-row items-center bg-card pe-3 ps-1">
+      <PressTarget
+        role="checkbox"
+        aria-label={t('tasks.markDone', { title })}
+        aria-checked={status === 'done'}
+        onPress={() => changeStatus(id, status === 'done' ? 'open' : 'done')}
+        className="h-14 w-[46px] items-center justify-center"
+      >
+        <CheckCircle isChecked={status === 'done'} />
+      </PressTarget>
+      <PressTarget
+        aria-label={title}
+        accessibilityHint={joinDetails([t(`common.energy_${energy}`), details])}
+        feedback="dim"
+        onPress={() => router.navigate(routes.taskDetail(id))}
+        className="min-h-[58px] flex-1 justify-center py-2 pe-2"
+      >
+        <AppText
+          variant="label"
+          numberOfLines={2}
+          color={status === 'open' ? 'primary' : 'secondary'}
+        >
+          {title}
+        </AppText>
+        <EnergyLabel energy={energy} details={details} />
+      </PressTarget>
+      {status === 'open' && (
+        <PlayButton label={t('tasks.startNow', { title })} onPress={() => startDefaultPreset(id)} />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,5 @@
+import type { Runtime } from '@/shared/store/runtime';
+
+export function startWidgetSync(_runtime: Runtime): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,5 @@
+import type { AlertServices } from '@/shared/services/alertServices';
+
+export function createAlertServices(): AlertServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FileServices } from '@/shared/services/fileServices';
+
+export function createFileServices(): FileServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { UpgradeServices } from '@/shared/services/upgradeServices';
+
+export function createUpgradeServices(): UpgradeServices {
+  return {};
+}

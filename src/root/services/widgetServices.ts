@@ -1,0 +1,5 @@
+import type { WidgetServices } from '@/shared/services/widgetServices';
+
+export function createWidgetServices(): WidgetServices {
+  return {};
+}
