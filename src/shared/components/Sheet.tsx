@@ -82,7 +82,8 @@ export function Sheet({ title, subtitle, onClose, colorMode, children }: SheetPr
   return (
     <BottomSheetModal
       ref={sheetRef}
-      onDismiss={onClose}
+      // The library also reports the dismissal that follows an unmount.
+      onDismiss={() => sheetRef.current && onClose()}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
