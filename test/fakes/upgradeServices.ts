@@ -1,3 +1,6 @@
+import { AdPlaceholder } from '../../dev/fakes/AdPlaceholder';
+import { createFakeBilling } from '../../dev/fakes/billing';
+
 export function createFakeUpgradeServices() {
-  return {};
+  return { billing: createFakeBilling(), AdSlot: AdPlaceholder };
 }

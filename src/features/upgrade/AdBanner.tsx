@@ -1,3 +1,15 @@
+import { View } from 'react-native';
+
+import { useServices, useSetting } from '@/shared/store/RuntimeContext';
+
+/** The ad at the end of Today and Progress, for free users only. */
 export function AdBanner() {
-  return null;
+  const { AdSlot } = useServices();
+  const isPro = useSetting('isPro');
+  if (isPro) return null;
+  return (
+    <View className="mt-5">
+      <AdSlot />
+    </View>
+  );
 }

@@ -1,0 +1,2 @@
+export const TERMS_PATH = '/terms';
+export const PRIVACY_PATH = '/settings/about';
