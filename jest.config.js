@@ -48,7 +48,11 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('ios', ['\\.android\\.test\\.']),
-    // The domain rules do not depend on the platform, so they run once.
-    createProject('android', ['\\.ios\\.test\\.', '<rootDir>/src/domain/']),
+    // The domain rules and the durability tests do not depend on the platform, so they run once.
+    createProject('android', [
+      '\\.ios\\.test\\.',
+      '<rootDir>/src/domain/',
+      '<rootDir>/test/durability/',
+    ]),
   ],
 };
