@@ -12,8 +12,14 @@ for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale']
   delete Intl[name];
 }
 
-// moti reads React Native's deprecated SafeAreaView on import. The app does not use it.
+const IGNORED_WARNINGS = [
+  // moti reads React Native's deprecated SafeAreaView on import. The app does not use it.
+  'SafeAreaView has been deprecated',
+  // bottom-sheet looks up a native view, which the test renderer does not have.
+  "Couldn't find the scrollable node handle id",
+];
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith('SafeAreaView has been')) printWarning(message, ...details);
+  const isIgnored = IGNORED_WARNINGS.some((prefix) => String(message).startsWith(prefix));
+  if (!isIgnored) printWarning(message, ...details);
 };

@@ -14,7 +14,8 @@ const BURST_DURATION_MS = 3600;
 const COLORS = ['#86AEFF', '#34D399', '#FBBF24', '#F87171', '#A78BFA'];
 /** Successive multiples of the golden angle spread evenly around a circle. */
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-const FALL_DISTANCE = 260;
+const FALL_DISTANCE = 200;
+const UPWARD_BIAS = 0.45;
 
 interface PieceProps {
   index: number;
@@ -33,7 +34,7 @@ function ConfettiPiece({ index, progress, maxDistance }: PieceProps) {
       opacity: interpolate(time, [0, 0.02, 0.7, 1], [0, 1, 1, 0]),
       transform: [
         { translateX: Math.cos(angle) * spread },
-        { translateY: Math.sin(angle) * spread * 0.65 + FALL_DISTANCE * time ** 2 },
+        { translateY: (Math.sin(angle) - UPWARD_BIAS) * spread * 0.55 + FALL_DISTANCE * time ** 2 },
         { rotate: `${angle + turnCount * time * Math.PI}rad` },
       ],
     };

@@ -19,7 +19,7 @@ export function ResultEmblem({ session }: { session: Session }) {
   const isCompleted = session.state === 'completed';
   const color = isCompleted ? 'success' : 'accent';
   return (
-    <View className="z-10 items-center pb-6 pt-2">
+    <View className="items-center pb-6 pt-2">
       <MotiView
         from={{ opacity: 0, scale: isReducedMotion ? 1 : 0.6 }}
         animate={{ opacity: 1, scale: 1 }}

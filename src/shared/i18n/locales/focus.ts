@@ -45,7 +45,7 @@ export const focusMessages = defineMessages({
     break: 'Break',
     skipBreak: 'Skip break',
     breakTitle: 'Step away for a moment',
-    breakMessage: 'Stretch, drink some water, look at something far away.',
+    breakMessage: 'Stretch, drink some water, rest your eyes.',
     breakOverTitle: 'Break is over',
     breakOverMessage: 'Ready when you are.',
     startNext: 'Start next session',
