@@ -1,3 +1,10 @@
+import { createFakeAppVisibility } from './appVisibility';
+import { createFakeNotifier } from './notifier';
+
 export function createFakeAlertServices() {
-  return {};
+  return {
+    notifier: createFakeNotifier(),
+    appVisibility: createFakeAppVisibility(),
+    playChime: jest.fn(),
+  };
 }
