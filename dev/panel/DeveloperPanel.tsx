@@ -1,18 +1,16 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { useClockValue } from '@/shared/hooks/useClockValue';
-import { useRuntime } from '@/shared/store/RuntimeContext';
 import { useState } from 'react';
 import { Pressable, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertControls } from './AlertControls';
+import { DataControls } from './DataControls';
 import { FileControls } from './FileControls';
-import { PanelButton, PanelChoice, PanelRow } from './PanelControls';
+import { PanelButton, PanelRow } from './PanelControls';
 import { UpgradeControls } from './UpgradeControls';
 import { WidgetControls } from './WidgetControls';
 import { useDevSettings } from '../devSettings';
-import { createSampleData } from '../sampleData/sampleData';
-import { createSyntheticData, DATA_SIZES } from '../sampleData/syntheticData';
 
 const CLOCK_STEPS_MS = {
   '+1 min': MINUTE_MS,
@@ -38,31 +36,9 @@ function ClockControls() {
   );
 }
 
-function DataControls() {
-  const { store, actions, services } = useRuntime();
-  const getOptions = () => ({
-    nowMs: services.clock.getNowMs(),
-    settings: store.getState().data.settings,
-  });
-  return (
-    <PanelRow title="Data">
-      <PanelButton
-        label="Load sample data"
-        onPress={() => actions.replaceData(createSampleData(getOptions()))}
-      />
-      <PanelButton
-        label="Load five years"
-        onPress={() => actions.replaceData(createSyntheticData(DATA_SIZES.fiveYears, getOptions()))}
-      />
-      <PanelButton label="Clear data" onPress={actions.deleteAllData} />
-    </PanelRow>
-  );
-}
-
 /** Sits above the app in the layout, so it covers no control. */
 export function DeveloperPanel() {
   const [isOpen, setIsOpen] = useState(false);
-  const { storageOutcome } = useDevSettings();
   return (
     <View className="bg-black" style={{ paddingTop: useSafeAreaInsets().top }}>
       <Pressable
@@ -78,12 +54,6 @@ export function DeveloperPanel() {
         <ScrollView className="max-h-[240px] px-3">
           <ClockControls />
           <DataControls />
-          <PanelChoice
-            title="Storage"
-            options={['succeed', 'failWrites', 'failReads']}
-            value={storageOutcome}
-            onChange={(outcome) => useDevSettings.setState({ storageOutcome: outcome })}
-          />
           <UpgradeControls />
           <AlertControls />
           <WidgetControls />
