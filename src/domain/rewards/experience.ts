@@ -1,7 +1,7 @@
 import type { Session } from '../schemas/session';
 import { toWholeMinutes } from '../time';
 
-const COMPLETION_XP = 10;
+export const COMPLETION_XP = 10;
 export const SUBTASK_XP = 2;
 
 export function calculateSessionXp(session: Session, rewardedSubtaskCount: number): number {

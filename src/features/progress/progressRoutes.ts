@@ -1,0 +1,1 @@
+export const progressRoutes = { badges: '/badges', trends: '/trends' };
