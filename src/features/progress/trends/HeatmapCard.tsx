@@ -57,7 +57,7 @@ function MonthGrid({ month, totals, getColor }: MonthGridProps) {
         {formatDate(monthStart, 'monthShort')}
       </AppText>
       {listWeeksOfMonth(month, firstWeekday).map((week, weekIndex) => (
-        <View key={weekIndex} testID={`heatmap-week-${month}`} className="flex-row gap-0.5">
+        <View key={weekIndex} className="flex-row gap-0.5">
           {week.map((date, index) => (
             <View key={index} style={getCellStyle(date)} />
           ))}
