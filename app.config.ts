@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 import { version } from './package.json';
 
@@ -7,6 +8,46 @@ const isDevVariant = process.env.APP_VARIANT === 'dev';
 const applicationId = isDevVariant ? 'app.ringlow.dev' : 'app.ringlow';
 
 const BRAND_BACKGROUND = '#0C1024';
+
+/** Equal to `WIDGET_NAME` in src/root/services/widgets/widgetName.ts. */
+const WIDGET_NAME = 'NextSession';
+const WIDGET_LABEL = 'Next session';
+const WIDGET_DESCRIPTION = 'Start your next best session, and see when it ends.';
+
+const iosWidgetOptions = {
+  bundleIdentifier: `${applicationId}.widgets`,
+  groupIdentifier: `group.${applicationId}`,
+  widgets: [
+    {
+      name: WIDGET_NAME,
+      displayName: WIDGET_LABEL,
+      description: WIDGET_DESCRIPTION,
+      ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+    },
+  ],
+};
+
+const androidWidgetOptions: WithAndroidWidgetsParams = {
+  widgets: [
+    {
+      name: WIDGET_NAME,
+      label: WIDGET_LABEL,
+      description: WIDGET_DESCRIPTION,
+      previewImage: './assets/images/widget-preview.png',
+      minWidth: '180dp',
+      minHeight: '110dp',
+      targetCellWidth: 3,
+      targetCellHeight: 2,
+      resizeMode: 'horizontal|vertical',
+    },
+  ],
+};
+
+const organization = process.env.SENTRY_ORG;
+const project = process.env.SENTRY_PROJECT;
+/** The plugin uploads source maps, and fails a release build that has no Sentry project. */
+const sentryPlugins: NonNullable<ExpoConfig['plugins']> =
+  organization && project ? [['@sentry/react-native/expo', { organization, project }]] : [];
 
 const config: ExpoConfig = {
   name: isDevVariant ? 'Ringlow Dev' : 'Ringlow',
@@ -22,9 +63,27 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          // The app's own defaults, and those of the App Group that the widget reads.
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: applicationId,
+    // The project template and libraries declare these. The app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-foreground.png',
       backgroundImage: './assets/images/adaptive-background.png',
@@ -42,6 +101,9 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     './plugins/withStorageSize.js',
     './plugins/withAlerts.js',
+    ['expo-widgets', iosWidgetOptions],
+    ['react-native-android-widget', androidWidgetOptions],
+    ...sentryPlugins,
   ],
 };
 

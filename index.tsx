@@ -1,3 +1,6 @@
+// First, so that an error in the evaluation of any other module is reported.
+import '@/root/crashReporting/install';
+
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/root/AppRoot';

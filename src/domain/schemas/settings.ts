@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import {
+  countSchema,
   createIntegerSchema,
   energySchema,
   hexColorSchema,
@@ -44,6 +45,8 @@ export const settingsSchema = z.object({
   lastPreset: presetSchema,
   lastEnergy: energySchema,
   hasSeenNotificationExplanation: z.boolean(),
+  /** The sequence number that the next valid start link carries. Opening that link increments it. */
+  startLinkSequence: z._default(countSchema, 0),
   isPro: z.boolean(),
   proCheckedAt: z.nullable(timestampSchema),
 });
@@ -81,6 +84,7 @@ export function createDefaultSettings({ lang, firstWeekday }: DeviceDefaults): S
     lastPreset: { focusMin: 25, breakMin: 5 },
     lastEnergy: 'medium',
     hasSeenNotificationExplanation: false,
+    startLinkSequence: 0,
     isPro: false,
     proCheckedAt: null,
   };

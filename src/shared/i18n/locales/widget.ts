@@ -1,3 +1,50 @@
 import { defineMessages } from '../defineMessages';
 
-export const widgetMessages = defineMessages({ en: {}, fr: {}, ar: {} });
+export const widgetMessages = defineMessages({
+  en: {
+    appName: 'Ringlow',
+    openApp: 'Open Ringlow',
+    openTimer: 'Open timer',
+    emptyDetails: 'Pick one thing to focus on.',
+    unavailableDetails: 'Nothing has been changed.',
+    focusing: 'Focusing',
+    sessionComplete: 'Session complete',
+    endedDetails: 'Tap to continue',
+    breakUntil: 'Back at %{time}',
+    timeLeft: '%{time} left',
+    crashTitle: 'Something went wrong',
+    crashMessage: 'Your tasks and history are safe, and a running session keeps counting.',
+    crashAction: 'Try again',
+  },
+  fr: {
+    appName: 'Ringlow',
+    openApp: 'Ouvrir Ringlow',
+    openTimer: 'Voir le minuteur',
+    emptyDetails: 'Choisissez une chose à faire.',
+    unavailableDetails: 'Rien n’a été modifié.',
+    focusing: 'Concentration',
+    sessionComplete: 'Session terminée',
+    endedDetails: 'Touchez pour continuer',
+    breakUntil: 'Reprise à %{time}',
+    timeLeft: 'Il reste %{time}',
+    crashTitle: 'Un problème est survenu',
+    crashMessage:
+      'Vos tâches et votre historique sont intacts, et toute session en cours continue.',
+    crashAction: 'Réessayer',
+  },
+  ar: {
+    appName: 'Ringlow',
+    openApp: 'فتح Ringlow',
+    openTimer: 'فتح المؤقت',
+    emptyDetails: 'اختر أمرًا واحدًا لتركّز عليه.',
+    unavailableDetails: 'لم يتغير شيء.',
+    focusing: 'وقت التركيز',
+    sessionComplete: 'اكتملت الجلسة',
+    endedDetails: 'اضغط للمتابعة',
+    breakUntil: 'العودة في %{time}',
+    timeLeft: 'المتبقي %{time}',
+    crashTitle: 'حدث خطأ ما',
+    crashMessage: 'مهامك وسجلّك في أمان، وأي جلسة جارية يستمر احتساب وقتها.',
+    crashAction: 'إعادة المحاولة',
+  },
+});
