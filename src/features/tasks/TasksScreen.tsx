@@ -1,6 +1,105 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+
+import { hasTasks } from '@/domain/tasks/taskBuckets';
+import { listMatchingTasks, type TaskFilter } from '@/domain/tasks/taskFilter';
+import { ProjectCards } from '@/features/projects/ProjectCards';
+import { CardSegment } from '@/shared/components/Card';
+import { GroupHeading } from '@/shared/components/GroupHeading';
+import { IconButton } from '@/shared/components/IconButton';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
-import { TabScreen } from '@/shared/layouts/TabScreen';
+import { useTabContentStyle } from '@/shared/layouts/tabLayout';
+import { TabFrame, TabTitle } from '@/shared/layouts/TabScreen';
+import { useAppState } from '@/shared/store/RuntimeContext';
+
+import { ADD_BUTTON_CLEARANCE, AddTaskButton } from './list/AddTaskButton';
+import { EmptyTaskList } from './list/EmptyTaskList';
+import { QuickAddSheet } from './list/QuickAddSheet';
+import { SwipeToDeleteRow } from './list/SwipeToDeleteRow';
+import { TaskFilterControls } from './list/TaskFilterControls';
+
+const INITIAL_FILTER: TaskFilter = { status: 'open', energy: null, query: '' };
 
 export function TasksScreen() {
-  return <TabScreen title={useLocalizer().t('common.tabTasks')} />;
+  const { t } = useLocalizer();
+  const taskBuckets = useAppState(({ data }) => data.taskBuckets);
+  const [filter, setFilter] = useState(INITIAL_FILTER);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
+  // The controls respond first, and the list follows.
+  const listFilter = useDeferredValue(filter);
+  const tasks = useMemo(
+    () => listMatchingTasks(taskBuckets, listFilter),
+    [taskBuckets, listFilter],
+  );
+  const hasAnyTask = hasTasks(taskBuckets);
+  const isMainView = !hasAnyTask || (listFilter.status === 'open' && !isSearchOpen);
+
+  function changeFilter(changes: Partial<TaskFilter>): void {
+    setFilter((current) => ({ ...current, ...changes }));
+  }
+
+  function toggleSearch(): void {
+    setIsSearchOpen(!isSearchOpen);
+    changeFilter({ query: '' });
+  }
+
+  const searchButton = (
+    <IconButton
+      icon={isSearchOpen ? X : Search}
+      label={t(isSearchOpen ? 'tasks.closeSearch' : 'tasks.search')}
+      onPress={toggleSearch}
+    />
+  );
+  const quickAddAction = { label: t('tasks.quickAdd'), onPress: () => setIsQuickAddOpen(true) };
+  const header = (
+    <>
+      <TabTitle title={t('common.tabTasks')} trailing={hasAnyTask && searchButton} />
+      {hasAnyTask && (
+        <TaskFilterControls filter={filter} isSearchOpen={isSearchOpen} onChange={changeFilter} />
+      )}
+      {isMainView && <ProjectCards />}
+      {tasks.length > 0 && (
+        <GroupHeading
+          title={t(`tasks.count_${listFilter.status}`, { count: tasks.length })}
+          action={isMainView ? quickAddAction : undefined}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <TabFrame>
+      <FlatList
+        data={tasks}
+        keyExtractor={({ id }) => id}
+        initialNumToRender={12}
+        windowSize={7}
+        // Android would otherwise detach the search field when it scrolls out of view.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={useTabContentStyle(ADD_BUTTON_CLEARANCE)}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyTaskList
+            status={listFilter.status}
+            onClearFilters={() => changeFilter({ energy: null, query: '' })}
+          />
+        }
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === tasks.length - 1}>
+            <SwipeToDeleteRow task={item} />
+          </CardSegment>
+        )}
+      />
+      <AddTaskButton />
+      <QuickAddSheet
+        isOpen={isQuickAddOpen}
+        energy={filter.energy}
+        onClose={() => setIsQuickAddOpen(false)}
+      />
+    </TabFrame>
+  );
 }

@@ -1,0 +1,1 @@
+export { CorrectSessionScreen as default } from '@/features/history/SessionEditorScreens';

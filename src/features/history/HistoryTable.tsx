@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { Session } from '@/domain/schemas/session';
+import { toWholeMinutes } from '@/domain/time';
+import { AppText } from '@/shared/components/AppText';
+import { Card, CardSegment } from '@/shared/components/Card';
+import { GroupHeading } from '@/shared/components/GroupHeading';
+import { PressTarget } from '@/shared/components/PressTarget';
+import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { useAppState } from '@/shared/store/RuntimeContext';
+
+import { OutcomeLabel } from './OutcomeLabel';
+import { PendingHistory } from './PendingHistory';
+
+const COLUMNS = ['date', 'planned', 'actual', 'outcome'] as const;
+const COLUMN_STYLES = {
+  date: { flex: 5 },
+  planned: { flex: 4 },
+  actual: { flex: 4 },
+  outcome: { flex: 6 },
+};
+
+function ColumnHeadings() {
+  const { t } = useLocalizer();
+  return (
+    <CardSegment isFirst isLast={false}>
+      {/* Each row names its own values for screen readers. */}
+      <View aria-hidden className="flex-row gap-1 px-4 py-3">
+        {COLUMNS.map((column) => (
+          <AppText
+            key={column}
+            variant="caption"
+            weight="semibold"
+            color="secondary"
+            align={column === 'outcome' ? 'end' : 'start'}
+            style={COLUMN_STYLES[column]}
+          >
+            {t(`history.${column}`)}
+          </AppText>
+        ))}
+      </View>
+    </CardSegment>
+  );
+}
+
+interface HistoryHeaderProps {
+  taskId: string;
+  /** Null until the history is loaded. */
+  sessions: Session[] | null;
+}
+
+/** The heading of the history, then its column headings or the reason that it has no rows. */
+export function HistoryHeader({ taskId, sessions }: HistoryHeaderProps) {
+  const { t } = useLocalizer();
+  const openSessionLog = () =>
+    router.navigate({ pathname: '/task/[id]/session/new', params: { id: taskId } });
+  return (
+    <>
+      <GroupHeading
+        title={t('history.heading')}
+        action={{ label: t('history.logSession'), onPress: openSessionLog }}
+      />
+      {sessions === null && (
+        <Card>
+          <PendingHistory />
+        </Card>
+      )}
+      {sessions?.length === 0 && (
+        <Card className="p-5">
+          <AppText variant="footnote" color="secondary" align="center">
+            {t('history.empty')}
+          </AppText>
+        </Card>
+      )}
+      {sessions !== null && sessions.length > 0 && <ColumnHeadings />}
+    </>
+  );
+}
+
+/** One session. The row opens the form that corrects or deletes it. */
+export const HistoryRow = memo(function HistoryRow({ session }: { session: Session }) {
+  const { t, formatMinutes, formatMinuteOfDay, formatRelativeDate } = useLocalizer();
+  const today = useAppState((state) => state.today);
+  const cells = {
+    date: formatRelativeDate(session.date, today),
+    time: formatMinuteOfDay(session.startMinute),
+    planned: formatMinutes(session.plannedFocusMin),
+    actual: formatMinutes(toWholeMinutes(session.actualFocusSec)),
+    outcome: t(`history.outcome_${session.outcome}`),
+  };
+  const params = { id: session.taskId, sessionId: session.id };
+  return (
+    <PressTarget
+      aria-label={t('history.rowLabel', cells)}
+      accessibilityHint={t('history.rowHint')}
+      feedback="dim"
+      onPress={() => router.navigate({ pathname: '/task/[id]/session/[sessionId]', params })}
+      className="min-h-14 flex-row items-center gap-1 px-4 py-2"
+    >
+      <View style={COLUMN_STYLES.date}>
+        <AppText variant="footnote" weight="semibold">
+          {cells.date}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {cells.time}
+        </AppText>
+      </View>
+      <AppText variant="footnote" color="secondary" style={COLUMN_STYLES.planned}>
+        {cells.planned}
+      </AppText>
+      <AppText variant="footnote" weight="semibold" style={COLUMN_STYLES.actual}>
+        {cells.actual}
+      </AppText>
+      <View style={COLUMN_STYLES.outcome}>
+        <OutcomeLabel session={session} />
+      </View>
+    </PressTarget>
+  );
+});

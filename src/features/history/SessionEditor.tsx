@@ -1,0 +1,104 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
+import { View } from 'react-native';
+
+import { getCalendarDate } from '@/domain/history/sessionEntry';
+import type { Session } from '@/domain/schemas/session';
+import { EditorFrame } from '@/features/tasks/forms/EditorFrame';
+import { AppText } from '@/shared/components/AppText';
+import { RowGroup } from '@/shared/components/Card';
+import { ListRow } from '@/shared/components/ListRow';
+import { FieldError, NumberField } from '@/shared/components/TextField';
+import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { useOverlays } from '@/shared/overlays/OverlayContext';
+import { useActions, useAppState, useSetting, useTask } from '@/shared/store/RuntimeContext';
+
+import { OutcomeLabel } from './OutcomeLabel';
+import { useSessionForm } from './useSessionForm';
+
+/** Corrects or deletes `session` if it `isStored`, and otherwise logs it. */
+export function SessionEditor({ session, isStored }: { session: Session; isStored: boolean }) {
+  const { t, formatDate, formatMinuteOfDay, formatRelativeDate } = useLocalizer();
+  const { pickDate, pickTime, showToast } = useOverlays();
+  const { saveSession, deleteSession } = useActions();
+  const today = useAppState((state) => state.today);
+  const dayStartHour = useSetting('dayStartHour');
+  const task = useTask(session.taskId);
+  const { form, previewSession, getInputProps, submitEditor, closeEditor } =
+    useSessionForm(session);
+  const { values, errors, setFieldValue } = form;
+  const calendarDate = getCalendarDate(values, dayStartHour);
+  const afterMidnightHint = t('history.afterMidnight', {
+    date: formatDate(calendarDate, 'dayMonthShort'),
+  });
+
+  async function changeDate(): Promise<void> {
+    const date = await pickDate({ title: t('history.date'), value: values.date, max: today });
+    if (date !== null) await setFieldValue('date', date);
+  }
+
+  async function changeStartTime(): Promise<void> {
+    const minute = await pickTime({ title: t('history.startTime'), value: values.startMinute });
+    if (minute !== null) await setFieldValue('startMinute', minute);
+  }
+
+  async function handleDelete(): Promise<void> {
+    await deleteSession(session.id);
+    showToast({ message: t('history.deleted'), onUndo: () => void saveSession(session) });
+    closeEditor();
+  }
+
+  return (
+    <EditorFrame
+      title={t(isStored ? 'history.editSession' : 'history.logSession')}
+      onSave={submitEditor}
+      onDelete={isStored ? handleDelete : undefined}
+    >
+      <AppText variant="heading" numberOfLines={3} className="mb-4 mt-2">
+        {task?.title}
+      </AppText>
+      <RowGroup>
+        <ListRow
+          icon={CalendarDays}
+          label={t('history.date')}
+          value={formatRelativeDate(values.date, today)}
+          onPress={changeDate}
+        />
+        <ListRow
+          icon={Clock}
+          label={t('history.startTime')}
+          hint={calendarDate === values.date ? undefined : afterMidnightHint}
+          value={formatMinuteOfDay(values.startMinute)}
+          onPress={changeStartTime}
+        />
+      </RowGroup>
+      <FieldError message={errors.date ?? errors.startMinute} />
+      <View className="flex-row gap-3">
+        <NumberField
+          label={t('history.planned')}
+          suffix={t('tasks.minutesUnit')}
+          className="flex-1"
+          {...getInputProps('plannedFocusMin')}
+        />
+        <NumberField
+          label={t('history.actual')}
+          suffix={t('tasks.minutesUnit')}
+          className="flex-1"
+          {...getInputProps('actualFocusMin')}
+        />
+      </View>
+      <RowGroup className="mt-5">
+        <ListRow
+          icon={Flag}
+          label={t('history.outcome')}
+          hint={t('history.outcomeHint')}
+          trailing={previewSession && <OutcomeLabel session={previewSession} />}
+        />
+      </RowGroup>
+      <AppText variant="caption" color="secondary" className="mt-2 px-1">
+        {t('history.rewardsNote')}
+      </AppText>
+    </EditorFrame>
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+
+import type { Task } from '@/domain/schemas/task';
+import { EnergyPicker } from '@/shared/components/EnergyPicker';
+import { GroupHeading } from '@/shared/components/GroupHeading';
+import { TextField } from '@/shared/components/TextField';
+import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { goBack } from '@/shared/navigation/goBack';
+import { routes } from '@/shared/navigation/routes';
+
+import { DifficultyField, EstimateField, ProjectField } from './TaskFields';
+import { SubtaskListField } from './SubtaskListField';
+import { useTaskForm } from './useTaskForm';
+import { EditorFrame } from '../forms/EditorFrame';
+import { useTaskDeletion } from '../useTaskDeletion';
+
+interface TaskEditorProps {
+  /** Omitted for a new task. */
+  task?: Task;
+  initialProjectId?: string;
+}
+
+export function TaskEditor({ task, initialProjectId }: TaskEditorProps) {
+  const { t } = useLocalizer();
+  const requestDeletion = useTaskDeletion();
+  const { form, getInputProps, registerInput, submitEditor, closeEditor } = useTaskForm(
+    task,
+    initialProjectId,
+  );
+  const { values, setFieldValue } = form;
+
+  async function handleDelete(storedTask: Task): Promise<void> {
+    const result = await requestDeletion(storedTask);
+    if (result === 'deleted') closeEditor(() => router.dismissTo(routes.tasks));
+    if (result === 'archived') goBack();
+  }
+
+  return (
+    <EditorFrame
+      title={t(task ? 'tasks.editTask' : 'tasks.newTask')}
+      onSave={submitEditor}
+      onDelete={task && (() => handleDelete(task))}
+    >
+      <TextField
+        label={t('tasks.title')}
+        placeholder={t('tasks.titlePlaceholder')}
+        autoFocus={!task}
+        returnKeyType="done"
+        {...getInputProps('title')}
+      />
+      <TextField
+        label={t('tasks.notes')}
+        placeholder={t('tasks.notesPlaceholder')}
+        multiline
+        {...getInputProps('notes')}
+      />
+      <GroupHeading title={t('tasks.energy')} />
+      <EnergyPicker
+        label={t('tasks.energy')}
+        value={values.energy}
+        onChange={(energy) => setFieldValue('energy', energy)}
+      />
+      <EstimateField {...getInputProps('estimateMin')} />
+      <DifficultyField
+        value={values.difficulty}
+        onChange={(difficulty) => setFieldValue('difficulty', difficulty)}
+      />
+      <ProjectField
+        value={values.projectId}
+        onChange={(projectId) => setFieldValue('projectId', projectId)}
+      />
+      <SubtaskListField form={form} registerInput={registerInput} />
+    </EditorFrame>
+  );
+}
