@@ -3,7 +3,7 @@ import { listOpenTasks, listTasks, type TaskBuckets } from './taskBuckets';
 import type { Energy } from '../schemas/fields';
 import type { Task, TaskStatus } from '../schemas/task';
 
-export interface TaskFilter {
+export interface TaskListFilter {
   status: TaskStatus;
   /** Null matches every energy level. */
   energy: Energy | null;
@@ -64,7 +64,7 @@ export function listTasksByStatus(buckets: TaskBuckets, status: TaskStatus): Tas
 }
 
 /** A task matches `query` if each of its words occurs in the title, the notes or a subtask. */
-export function listMatchingTasks(buckets: TaskBuckets, filter: TaskFilter): Task[] {
+export function listMatchingTasks(buckets: TaskBuckets, filter: TaskListFilter): Task[] {
   const words = normalizeSearchText(filter.query).split(/\s+/).filter(Boolean);
   return listTasksByStatus(buckets, filter.status).filter(
     (task) =>

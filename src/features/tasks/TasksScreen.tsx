@@ -4,7 +4,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { hasTasks } from '@/domain/tasks/taskBuckets';
-import { listMatchingTasks, type TaskFilter } from '@/domain/tasks/taskFilter';
+import { listMatchingTasks, type TaskListFilter } from '@/domain/tasks/taskFilter';
 import { ProjectCards } from '@/features/projects/ProjectCards';
 import { CardSegment } from '@/shared/components/Card';
 import { GroupHeading } from '@/shared/components/GroupHeading';
@@ -16,11 +16,11 @@ import { useAppState } from '@/shared/store/RuntimeContext';
 
 import { ADD_BUTTON_CLEARANCE, AddTaskButton } from './list/AddTaskButton';
 import { EmptyTaskList } from './list/EmptyTaskList';
-import { QuickAddSheet } from './list/QuickAddSheet';
+import { QuickAddField } from './list/QuickAddField';
 import { SwipeToDeleteRow } from './list/SwipeToDeleteRow';
 import { TaskFilterControls } from './list/TaskFilterControls';
 
-const INITIAL_FILTER: TaskFilter = { status: 'open', energy: null, query: '' };
+const INITIAL_FILTER: TaskListFilter = { status: 'open', energy: null, query: '' };
 
 export function TasksScreen() {
   const { t } = useLocalizer();
@@ -36,8 +36,9 @@ export function TasksScreen() {
   );
   const hasAnyTask = hasTasks(taskBuckets);
   const isMainView = !hasAnyTask || (listFilter.status === 'open' && !isSearchOpen);
+  const isQuickAdding = isMainView && isQuickAddOpen;
 
-  function changeFilter(changes: Partial<TaskFilter>): void {
+  function changeFilter(changes: Partial<TaskListFilter>): void {
     setFilter((current) => ({ ...current, ...changes }));
   }
 
@@ -53,20 +54,25 @@ export function TasksScreen() {
       onPress={toggleSearch}
     />
   );
-  const quickAddAction = { label: t('tasks.quickAdd'), onPress: () => setIsQuickAddOpen(true) };
+  const quickAddAction = {
+    label: t(isQuickAdding ? 'common.close' : 'tasks.quickAdd'),
+    onPress: () => setIsQuickAddOpen(!isQuickAddOpen),
+  };
   const header = (
     <>
       <TabTitle title={t('common.tabTasks')} trailing={hasAnyTask && searchButton} />
       {hasAnyTask && (
         <TaskFilterControls filter={filter} isSearchOpen={isSearchOpen} onChange={changeFilter} />
       )}
-      {isMainView && <ProjectCards />}
-      {tasks.length > 0 && (
+      {/* Without the cards, the quick add field stays above the keyboard on a small phone. */}
+      {isMainView && !isQuickAdding && <ProjectCards />}
+      {(tasks.length > 0 || isQuickAdding) && (
         <GroupHeading
           title={t(`tasks.count_${listFilter.status}`, { count: tasks.length })}
           action={isMainView ? quickAddAction : undefined}
         />
       )}
+      <QuickAddField isOpen={isQuickAdding} energy={filter.energy} />
     </>
   );
 
@@ -95,11 +101,6 @@ export function TasksScreen() {
         )}
       />
       <AddTaskButton />
-      <QuickAddSheet
-        isOpen={isQuickAddOpen}
-        energy={filter.energy}
-        onClose={() => setIsQuickAddOpen(false)}
-      />
     </TabFrame>
   );
 }

@@ -12,7 +12,8 @@ import { GroupHeading } from '@/shared/components/GroupHeading';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useServices } from '@/shared/store/RuntimeContext';
 
-import { NextSubtaskRow, SubtaskInputRow, type SubtaskHandlers } from './SubtaskRows';
+import { SubtaskInputRow, type SubtaskHandlers } from './SubtaskInputRow';
+import { NewItemRow } from '../forms/InlineInput';
 import type { RegisterInput } from '../forms/useEditorForm';
 
 type SubtaskValues = TaskFormValues['subtasks'];
@@ -85,7 +86,10 @@ export function SubtaskListField({ form, registerInput }: SubtaskListFieldProps)
             {t('tasks.subtaskLimit', { max: SUBTASK_MAX_COUNT })}
           </AppText>
         ) : (
-          <NextSubtaskRow
+          <NewItemRow
+            aria-label={t('tasks.newSubtask')}
+            placeholder={t('tasks.subtaskPlaceholder')}
+            addLabel={t('tasks.addSubtask')}
             ref={(input) => {
               nextInputRef.current = input;
               registerInput('nextSubtaskTitle', input);

@@ -8,8 +8,8 @@ import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { goBack } from '@/shared/navigation/goBack';
 import { routes } from '@/shared/navigation/routes';
 
-import { DifficultyField, EstimateField, ProjectField } from './TaskFields';
 import { SubtaskListField } from './SubtaskListField';
+import { DifficultyField, EstimateField, ProjectField } from './TaskFields';
 import { useTaskForm } from './useTaskForm';
 import { EditorFrame } from '../forms/EditorFrame';
 import { useTaskDeletion } from '../useTaskDeletion';

@@ -65,9 +65,9 @@ export function useEditorForm<Values extends object, Output>(
 
   /** Returns the props of a text field. Its error shows from the first attempt to save. */
   function getInputProps(field: keyof Values & string) {
-    const { value, error } = form.getFieldMeta<string>(field);
+    const { value, error } = form.getFieldMeta(field);
     return {
-      value,
+      value: String(value),
       error: form.submitCount > 0 ? error : undefined,
       onChangeText: (text: string) => void form.setFieldValue(field, text),
       ref: (input: TextInput | null) => registerInput(field, input),

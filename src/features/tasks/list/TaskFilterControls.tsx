@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ENERGY_LEVELS } from '@/domain/schemas/fields';
 import type { TaskStatus } from '@/domain/schemas/task';
-import { listTasksByStatus, type TaskFilter } from '@/domain/tasks/taskFilter';
+import { listTasksByStatus, type TaskListFilter } from '@/domain/tasks/taskFilter';
 import { Chip } from '@/shared/components/Chip';
 import { SegmentPicker } from '@/shared/components/SegmentPicker';
 import { ThemedIcon } from '@/shared/components/ThemedIcon';
@@ -14,9 +14,9 @@ import { usePalette } from '@/shared/theme/ThemeScope';
 import { InlineInput } from '../forms/InlineInput';
 
 interface TaskFilterControlsProps {
-  filter: TaskFilter;
+  filter: TaskListFilter;
   isSearchOpen: boolean;
-  onChange: (changes: Partial<TaskFilter>) => void;
+  onChange: (changes: Partial<TaskListFilter>) => void;
 }
 
 /** The search field, and the status and energy filters. Archived appears once it has a task. */

@@ -1,20 +1,17 @@
-import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { memo, type Ref } from 'react';
-import { View, type TextInput } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { Divider } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
 import { PressTarget } from '@/shared/components/PressTarget';
-import { FieldError } from '@/shared/components/TextField';
 import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 
-import { InlineInput } from '../forms/InlineInput';
+import { InlineError, InlineInput } from '../forms/InlineInput';
 import type { RegisterInput } from '../forms/useEditorForm';
 
 const DRAG_DELAY_MS = 120;
@@ -25,15 +22,6 @@ export interface SubtaskHandlers {
   remove: (subtaskId: string) => void;
   move: (fromIndex: number, toIndex: number) => void;
   focusNextInput: () => void;
-}
-
-function RowError({ message }: { message: string | undefined }) {
-  if (!message) return null;
-  return (
-    <View className="-mt-2 pb-2 pe-3 ps-10">
-      <FieldError message={message} />
-    </View>
-  );
 }
 
 interface SubtaskInputRowProps {
@@ -93,52 +81,8 @@ export const SubtaskInputRow = memo(function SubtaskInputRow(props: SubtaskInput
           onPress={() => handlers.remove(id)}
         />
       </View>
-      <RowError message={error} />
+      <InlineError message={error} />
       <Divider />
     </View>
   );
 });
-
-interface NextSubtaskRowProps {
-  value: string;
-  error: string | undefined;
-  onChangeText: (text: string) => void;
-  onAdd: () => void;
-  ref: Ref<TextInput>;
-}
-
-/** The last row. Return adds its text as a subtask and keeps the keyboard open for the next. */
-export function NextSubtaskRow({ error, onAdd, ...inputProps }: NextSubtaskRowProps) {
-  const { t } = useLocalizer();
-  return (
-    <>
-      <View className="flex-row items-center pe-1">
-        <View className="w-11 items-center">
-          <ThemedIcon icon={Plus} size={18} color="accent" />
-        </View>
-        <InlineInput
-          aria-label={t('tasks.newSubtask')}
-          accessibilityHint={error}
-          placeholder={t('tasks.subtaskPlaceholder')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          onSubmitEditing={onAdd}
-          {...inputProps}
-        />
-        {inputProps.value.trim() !== '' && (
-          <IconButton
-            icon={CornerDownLeft}
-            size={18}
-            color="accent"
-            background="none"
-            isDirectional
-            label={t('tasks.addSubtask')}
-            onPress={onAdd}
-          />
-        )}
-      </View>
-      <RowError message={error} />
-    </>
-  );
-}
