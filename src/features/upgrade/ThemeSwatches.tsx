@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import Pipette from 'lucide-react-native/icons/pipette';
 import { useState } from 'react';
@@ -13,7 +14,6 @@ import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useActions, useAppState, useSetting } from '@/shared/store/RuntimeContext';
 import { PRESET_THEME_IDS, PRESET_THEMES, resolveThemeId } from '@/shared/theme/accentThemes';
 import { useColorMode } from '@/shared/theme/ThemeScope';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { ColorSwatch } from './ColorSwatch';
 import { CustomAccentSheet } from './CustomAccentSheet';
@@ -40,7 +40,12 @@ function CustomAccentRow({ isSelected }: { isSelected: boolean }) {
             {status}
           </AppText>
         )}
-        <ThemedIcon icon={isLocked ? Lock : ChevronRight} size={18} color="secondary" isDirectional />
+        <ThemedIcon
+          icon={isLocked ? Lock : ChevronRight}
+          size={18}
+          color="secondary"
+          isDirectional
+        />
       </PressTarget>
       {isEditing && <CustomAccentSheet onClose={() => setIsEditing(false)} />}
     </>
@@ -58,7 +63,7 @@ export function ThemeSwatches() {
   return (
     <View>
       {/* The negative margin keeps each swatch 44 wide on a 320 wide screen. */}
-      <View role="radiogroup" aria-label={t('upgrade.theme')} className="-mx-3 flex-row">
+      <View role="radiogroup" aria-label={t('upgrade.theme')} className="-mx-3 flex-row flex-wrap">
         {PRESET_THEME_IDS.map((themeId) => {
           const name = t(`upgrade.theme_${themeId}`);
           const isLocked = !canUseTheme({ isPro }, themeId);

@@ -81,26 +81,30 @@ interface UpgradeLayoutProps {
 export function UpgradeLayout({ icon, title, subtitle, renewalTerms, footer }: UpgradeLayoutProps) {
   return (
     <>
-      <StackHeader exit="close" />
-      <ScrollView indicatorStyle="white" contentContainerStyle={CONTENT_COLUMN_STYLE}>
-        <View className="items-center pt-3">
+      <ScrollView indicatorStyle="white">
+        <StackHeader exit="close" />
+        <View className="pointer-events-none -mt-12 items-center">
           <BrandRing size={96}>
             <ThemedIcon icon={icon} size={36} color="white" />
           </BrandRing>
         </View>
-        <AppText role="heading" variant="title" align="center" className="mt-5">
-          {title}
-        </AppText>
-        <AppText color="secondary" align="center">
-          {subtitle}
-        </AppText>
-        <BenefitList />
-        <AppText variant="caption" color="secondary" align="center" className="mt-3">
-          {renewalTerms}
-        </AppText>
-        <LegalLinks />
+        <View style={CONTENT_COLUMN_STYLE}>
+          <AppText role="heading" variant="title" align="center" className="mt-5">
+            {title}
+          </AppText>
+          <AppText color="secondary" align="center">
+            {subtitle}
+          </AppText>
+          <BenefitList />
+          <AppText variant="caption" color="secondary" align="center" className="mt-3">
+            {renewalTerms}
+          </AppText>
+          <LegalLinks />
+        </View>
       </ScrollView>
-      <ScreenFooter>{footer}</ScreenFooter>
+      <View className="border-t border-outline pt-1">
+        <ScreenFooter>{footer}</ScreenFooter>
+      </View>
     </>
   );
 }

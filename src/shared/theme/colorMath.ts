@@ -10,7 +10,11 @@ function parseHexColor(hexColor: string): Rgb {
 }
 
 function formatHexColor(rgb: Rgb): string {
-  const hexChannels = rgb.map((channel) => Math.round(channel * 255).toString(16).padStart(2, '0'));
+  const hexChannels = rgb.map((channel) =>
+    Math.round(channel * 255)
+      .toString(16)
+      .padStart(2, '0'),
+  );
   return `#${hexChannels.join('').toUpperCase()}`;
 }
 

@@ -67,7 +67,8 @@ export const upgradeMessages = defineMessages({
       one: 'See more than %{count} day',
       other: 'See more than %{count} days',
     },
-    limitMessage_history: 'Every session is kept. Pro shows your full history and long-term trends.',
+    limitMessage_history:
+      'Every session is kept. Pro shows your full history and long-term trends.',
     limitTitle_themes: 'More themes with Pro',
     limitMessage_themes: 'Two themes are free. Pro unlocks the rest, and a colour of your own.',
     limitTitle_reminders: 'Reminders come with Pro',
