@@ -12,6 +12,7 @@ import { TabScreen } from '@/shared/layouts/TabScreen';
 import { routes } from '@/shared/navigation/routes';
 
 import { AppearanceSection } from './AppearanceSection';
+import { DataSection } from './DataSection';
 import { FocusSection } from './FocusSection';
 import { LocaleSection } from './LocaleSection';
 import { RestartBanner } from './RestartBanner';
@@ -30,6 +31,7 @@ export function SettingsTabScreen() {
       <AppearanceSection />
       <TimerSection />
       <LocaleSection />
+      <DataSection />
       <RowGroup className="mt-6">
         <ListRow
           icon={Sparkles}
