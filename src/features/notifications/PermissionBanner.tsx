@@ -1,6 +1,5 @@
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { View } from 'react-native';
 
 import { Banner } from '@/shared/components/Banner';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
@@ -14,27 +13,29 @@ export function PermissionBanner() {
   const { notifier } = useServices();
   const { permission, requestPermission } = useNotificationPermission();
   if (!permission) return null;
-  if (permission.status === 'granted' && permission.canScheduleExactAlarms) return null;
+  const label = t('notifications.turnOn');
 
-  // iOS lists an app's notification settings only after its first prompt.
-  const enableNotifications =
-    permission.status === 'undetermined' ? requestPermission : notifier.openNotificationSettings;
+  if (permission.status !== 'granted') {
+    // iOS lists an app's notification settings only after its first prompt.
+    const onPress = () =>
+      permission.status === 'undetermined'
+        ? requestPermission()
+        : notifier.openNotificationSettings();
+    return (
+      <Banner
+        icon={BellOff}
+        message={t('notifications.notificationsOff')}
+        action={{ label, onPress }}
+      />
+    );
+  }
 
+  if (permission.canScheduleExactAlarms) return null;
   return (
-    <View className="mb-3">
-      {permission.status === 'granted' ? (
-        <Banner
-          icon={AlarmClockOff}
-          message={t('notifications.alarmsOff')}
-          action={{ label: t('notifications.turnOn'), onPress: () => notifier.openAlarmSettings() }}
-        />
-      ) : (
-        <Banner
-          icon={BellOff}
-          message={t('notifications.notificationsOff')}
-          action={{ label: t('notifications.turnOn'), onPress: () => enableNotifications() }}
-        />
-      )}
-    </View>
+    <Banner
+      icon={AlarmClockOff}
+      message={t('notifications.alarmsOff')}
+      action={{ label, onPress: () => notifier.openAlarmSettings() }}
+    />
   );
 }
