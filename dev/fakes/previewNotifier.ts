@@ -1,4 +1,3 @@
-import { create } from 'zustand';
 
 import type {
   CountdownContent,
@@ -7,6 +6,7 @@ import type {
   TapTarget,
 } from '@/shared/services/notifier';
 import { createTapBuffer } from '@/shared/services/tapBuffer';
+import { create } from 'zustand';
 
 const STORAGE_KEY = 'ringlow-dev/notification-permission';
 
