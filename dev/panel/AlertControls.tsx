@@ -1,4 +1,3 @@
-
 import { handleNotifierEvent } from '@/features/notifications/handleNotifierEvent';
 import { useRuntime } from '@/shared/store/RuntimeContext';
 import { Platform } from 'react-native';

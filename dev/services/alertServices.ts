@@ -1,4 +1,3 @@
-
 import { deviceVisibility } from '@/root/services/appVisibility';
 import type { AlertServices } from '@/shared/services/alertServices';
 import type { AppVisibility } from '@/shared/services/appVisibility';
