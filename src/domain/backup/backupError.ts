@@ -1,5 +1,5 @@
 export type BackupErrorCode =
-  'oversized' | 'foreign' | 'truncated' | 'newerVersion' | 'invalidValue' | 'duplicateId';
+  'oversized' | 'foreign' | 'malformed' | 'newerVersion' | 'invalidValue' | 'duplicateId';
 
 /** A file that cannot be restored. `path` locates the cause, as in `tasks[2].title`. */
 export class BackupError extends Error {

@@ -45,16 +45,16 @@ test.each([
   expect(await decodeBackup(reformat(cleanText))).toEqual(await decodeBackup(cleanText));
 });
 
-test('rejects a file that is cut anywhere after its format name as truncated', async () => {
+test('rejects a file that is truncated anywhere after its format name as malformed', async () => {
   const firstLength = cleanText.indexOf('"version"');
   for (let length = firstLength; length < cleanText.trimEnd().length; length += 1) {
     const decoding = decodeBackup(cleanText.slice(0, length));
-    await expect(decoding).rejects.toMatchObject({ code: 'truncated' });
+    await expect(decoding).rejects.toMatchObject({ code: 'malformed' });
   }
 });
 
-test('rejects an empty file as truncated', async () => {
-  await expect(decodeBackup('')).rejects.toMatchObject({ code: 'truncated' });
+test('rejects an empty file as malformed', async () => {
+  await expect(decodeBackup('')).rejects.toMatchObject({ code: 'malformed' });
 });
 
 test.each(['Date,Task\r\n', '%PDF-1.7', 'null', '[]', '{"format":"other","version":1}'])(

@@ -30,8 +30,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(jsonText);
   } catch {
-    const isTruncated = jsonText === '' || jsonText.includes(`"${BACKUP_FORMAT_NAME}"`);
-    throw new BackupError(isTruncated ? 'truncated' : 'foreign');
+    const isDamagedBackup = jsonText === '' || jsonText.includes(`"${BACKUP_FORMAT_NAME}"`);
+    throw new BackupError(isDamagedBackup ? 'malformed' : 'foreign');
   }
 }
 

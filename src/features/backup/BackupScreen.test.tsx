@@ -183,7 +183,7 @@ describe('restore', () => {
   });
 
   test.each([
-    ['This file is incomplete', (text: string) => text.slice(0, -40)],
+    ['This file is incomplete or damaged', (text: string) => text.slice(0, -40)],
     ['This is not a Ringlow backup', () => '{"notes":[]}'],
     [/from a newer version/, (text: string) => text.replace('"version": 1', '"version": 2')],
     [/value at tasks\[0\]\.title is missing/, (text: string) => text.replace('In the backup', '')],

@@ -31,8 +31,14 @@ export function BackupScreen() {
   const { exportBackup, exportSessions } = useFileExport(trackProgress);
   const pickBackup = useBackupPicker(trackProgress);
   const [restorePlan, setRestorePlan] = useState<RestorePlan | null>(null);
-  const isIdle = status === null;
   const hasSessions = totals.sessions !== 0;
+
+  /** Returns a press handler that does nothing while another operation runs. */
+  function ignoreWhileBusy(operation: () => Promise<void>): () => void {
+    return () => {
+      if (status === null) void operation();
+    };
+  }
 
   return (
     <StackScreen
@@ -56,22 +62,22 @@ export function BackupScreen() {
           {t('backup.introMessage')}
         </AppText>
       </View>
-      <GroupHeading title={t('backup.onDevice')} />
-      <TotalsTable columns={[{ title: t('backup.onDevice'), totals }]} />
-      <RowGroup className="mt-4">
+      <RowGroup className="mt-5">
         <ListRow
           icon={ArchiveRestore}
           label={t('backup.restore')}
           hint={t('backup.restoreHint')}
-          onPress={isIdle ? async () => setRestorePlan(await pickBackup()) : undefined}
+          onPress={ignoreWhileBusy(async () => setRestorePlan(await pickBackup()))}
         />
         <ListRow
           icon={Table}
           label={t('backup.exportCsv')}
           hint={t(hasSessions ? 'backup.exportCsvHint' : 'backup.exportCsvEmptyHint')}
-          onPress={isIdle && hasSessions ? exportSessions : undefined}
+          onPress={hasSessions ? ignoreWhileBusy(exportSessions) : undefined}
         />
       </RowGroup>
+      <GroupHeading title={t('backup.onDevice')} />
+      <TotalsTable columns={[{ title: t('backup.onDevice'), totals }]} />
       {restorePlan && <RestoreSheet plan={restorePlan} onClose={() => setRestorePlan(null)} />}
     </StackScreen>
   );

@@ -15,6 +15,7 @@ import { useDataReplacement } from './useDataReplacement';
 import { useDataTotals } from './useDataTotals';
 import { useFileExport } from './useFileExport';
 import { useProgressTracker } from './useProgressTracker';
+import { WarningList } from './WarningList';
 
 /** A sheet, not a dialog, so that it stays open below the share sheet of the offered backup. */
 export function DeleteDataSheet({ onClose }: { onClose: () => void }) {
@@ -39,11 +40,7 @@ export function DeleteDataSheet({ onClose }: { onClose: () => void }) {
         <AppText variant="footnote" color="secondary" className="px-1">
           {t('backup.deleteMessage')}
         </AppText>
-        {hasSession && (
-          <AppText variant="footnote" weight="semibold" className="px-1">
-            {t('backup.sessionWillStop')}
-          </AppText>
-        )}
+        {hasSession && <WarningList messages={[t('backup.sessionWillStop')]} />}
         <View className="mt-2 gap-2">
           {status ? (
             <OperationProgress {...status} />

@@ -12,6 +12,7 @@ import { useActions, useAppState } from '@/shared/store/RuntimeContext';
 import { TotalsTable } from './TotalsTable';
 import { useDataReplacement } from './useDataReplacement';
 import { useDataTotals } from './useDataTotals';
+import { WarningList } from './WarningList';
 
 interface RestoreSheetProps {
   plan: RestorePlan;
@@ -53,11 +54,7 @@ export function RestoreSheet({ plan, onClose }: RestoreSheetProps) {
         <AppText variant="footnote" color="secondary" className="px-1">
           {t('backup.restoreMessage')}
         </AppText>
-        {warnings.map((warning) => (
-          <AppText key={warning} variant="footnote" weight="semibold" className="px-1">
-            {warning}
-          </AppText>
-        ))}
+        <WarningList messages={warnings} />
         <Button
           label={t('backup.restoreConfirm')}
           variant="danger"

@@ -69,7 +69,7 @@ export async function encodeSessionsCsv(
       plannedMinutes: session.plannedFocusMin,
       actualMinutes: toWholeMinutes(session.actualFocusSec),
       breakMinutes: session.breakMin,
-      outcome: t(`backup.outcome_${session.outcome}`),
+      outcome: t(`history.outcome_${session.outcome}`),
       energy: t(`common.energy_${session.energyAtStart}`),
       rescues: session.rescues.length,
     };
