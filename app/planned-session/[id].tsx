@@ -1,0 +1,1 @@
+export { EditPlannedSessionScreen as default } from '@/features/plan/editor/PlannedSessionScreens';

@@ -1,0 +1,1 @@
+export { NewPlannedSessionScreen as default } from '@/features/plan/editor/PlannedSessionScreens';
