@@ -36,7 +36,9 @@ export function listSessionsInRange(
   plannedSessions: PlannedSession[],
   { first, last }: DateRange,
 ): PlannedSession[] {
-  return plannedSessions.filter(({ scheduledFor }) => first <= scheduledFor && scheduledFor <= last);
+  return plannedSessions.filter(
+    ({ scheduledFor }) => first <= scheduledFor && scheduledFor <= last,
+  );
 }
 
 function listAgendaDates(page: CalendarPage, firstWeekday: number): DateKey[] {

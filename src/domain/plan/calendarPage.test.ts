@@ -31,5 +31,7 @@ test.each([
 test('lists the twelve months of a year in order', () => {
   const months = listPageCells({ view: 'year', date: '2027-06-15' }, 1).flat();
 
-  expect(months.map((month) => Number(month.slice(5)))).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
+  expect(months.map((month) => Number(month.slice(5)))).toEqual([
+    1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12,
+  ]);
 });

@@ -74,7 +74,10 @@ describe.each([
     [300, -1],
     [350, 1],
   ])('pages on the measured button at x = %i', (x, key) => {
-    expect(findDropTarget({ x, y: 150 }, buildLayout({ isRtl }))).toEqual({ kind: 'pageStep', key });
+    expect(findDropTarget({ x, y: 150 }, buildLayout({ isRtl }))).toEqual({
+      kind: 'pageStep',
+      key,
+    });
   });
 });
 

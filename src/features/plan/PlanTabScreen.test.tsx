@@ -41,7 +41,10 @@ beforeAll(() => {
   };
 });
 
-async function launchPlan({ settings, ...fields }: DataFields = {}, { path = '/plan', services = {} } = {}) {
+async function launchPlan(
+  { settings, ...fields }: DataFields = {},
+  { path = '/plan', services = {} } = {},
+) {
   const data = buildData({
     tasks: [buildTask({ id: 'task' })],
     plannedSessions: [buildPlannedSession({ id: 'planned' })],
@@ -242,14 +245,17 @@ describe('the calendar', () => {
     [6, 'Saturday 9 January'],
     [0, 'Sunday 10 January'],
     [1, 'Monday 4 January'],
-  ] as const)('with first weekday %i, starts the week on %s', async (firstWeekday, expectedDate) => {
-    await launchPlan({ settings: { firstWeekday } });
+  ] as const)(
+    'with first weekday %i, starts the week on %s',
+    async (firstWeekday, expectedDate) => {
+      await launchPlan({ settings: { firstWeekday } });
 
-    await pressControl('Week', 'radio');
+      await pressControl('Week', 'radio');
 
-    const [firstCell] = screen.getAllByRole('radio', { name: /January/ });
-    expect(firstCell).toHaveAccessibleName(new RegExp(`^${expectedDate}`));
-  });
+      const [firstCell] = screen.getAllByRole('radio', { name: /January/ });
+      expect(firstCell).toHaveAccessibleName(new RegExp(`^${expectedDate}`));
+    },
+  );
 
   test('names the planned minutes of a day', async () => {
     const plannedSessions = [90, 25].map((plannedFocusMin) =>

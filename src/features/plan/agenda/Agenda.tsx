@@ -54,7 +54,8 @@ export function Agenda({ page }: { page: CalendarPage }) {
   const sections = listAgendaSections(plannedSessions, page, firstWeekday, today);
   const listedSessions = sections.flatMap((section) => section.sessions);
   const visibleSessions = new Set(listedSessions.slice(0, rowLimit));
-  const isPast = page.view === 'year' ? toMonthKey(page.date) < toMonthKey(today) : page.date < today;
+  const isPast =
+    page.view === 'year' ? toMonthKey(page.date) < toMonthKey(today) : page.date < today;
   const planAction = {
     label: t('plan.planSession'),
     onPress: () => router.navigate(planRoutes.newSession(page.date < today ? today : page.date)),

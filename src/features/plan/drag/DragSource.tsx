@@ -1,4 +1,4 @@
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -24,15 +24,15 @@ interface DragSourceProps extends PropsWithChildren {
 /** A view from which `session` can be dragged onto the calendar. */
 export function DragSource({ session, kind, className, onDrop, children }: DragSourceProps) {
   const { dragController } = usePlanControllers();
-  const viewRef = useRef<View>(null);
+  const [view, setView] = useState<View | null>(null);
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
   const testId = `drag-${kind}-${session.id}`;
 
   useEffect(() => () => dragController.cancelDrag(pointer), [dragController, pointer]);
 
   function handleStart(windowPoint: Point, pointInView: Point): void {
-    if (!viewRef.current) return;
-    const { x, y } = viewRef.current.getBoundingClientRect();
+    if (!view) return;
+    const { x, y } = view.getBoundingClientRect();
     const layoutPoint = { x: x + pointInView.x, y: y + pointInView.y };
     dragController.startDrag({ session, pointer, windowPoint, layoutPoint });
   }
@@ -68,7 +68,7 @@ export function DragSource({ session, kind, className, onDrop, children }: DragS
 
   return (
     <GestureDetector gesture={gesture}>
-      <View ref={viewRef} collapsable={false} testID={testId} className={className}>
+      <View ref={setView} collapsable={false} testID={testId} className={className}>
         {children}
       </View>
     </GestureDetector>

@@ -36,7 +36,10 @@ export function TaskChooser({ onChoose, onExit }: TaskChooserProps) {
     [openTasks, workingStyle, lastEnergy],
   );
   const matchingTasks = useMemo(
-    () => sortedTasks.filter(({ title }) => title.toLowerCase().includes(deferredQuery.trim().toLowerCase())),
+    () =>
+      sortedTasks.filter(({ title }) =>
+        title.toLowerCase().includes(deferredQuery.trim().toLowerCase()),
+      ),
     [sortedTasks, deferredQuery],
   );
   const hasOpenTasks = openTasks.length > 0;
