@@ -219,6 +219,17 @@ describe('planning a session', () => {
     expect(screen.getByRole('heading', { name: 'Wednesday 3 · 25m' })).toBeOnTheScreen();
   });
 
+  test('returns to the same view after saving', async () => {
+    await launchPlan({ plannedSessions: [] });
+    await pressControl('Week', 'radio');
+
+    await pressControl('Plan a session');
+    await pressControl('Draft report');
+    await pressControl('Save');
+
+    expect(screen.getByRole('radio', { name: 'Week' })).toBeChecked();
+  });
+
   test('does not save an invalid custom length', async () => {
     const app = await launchPlan({}, { path: '/planned-session/planned' });
     await pressControl('Custom', 'radio');
@@ -234,7 +245,7 @@ describe('planning a session', () => {
     const tasks = Array.from({ length: 2000 }, (_, index) => buildTask({ title: `Task ${index}` }));
     await launchPlan({ tasks, plannedSessions: [] }, { path: '/planned-session/new' });
 
-    await enterText('Search open tasks', '1999');
+    await enterText('Search tasks', '1999');
 
     expect(screen.getAllByRole('button', { name: /^Task/ })).toHaveLength(1);
   });
@@ -273,6 +284,15 @@ describe('the calendar', () => {
     act(() => fireGestureHandler(getByGestureTestId('calendar-swipe'), [{ translationX: -90 }]));
 
     expect(screen.getByRole('heading', { name: 'February 2027' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['2027-03-02', 'March 2027'],
+    ['2027-02-31', 'January 2027'],
+  ])('opens a link with the date %s on %s', async (date, expectedTitle) => {
+    await launchPlan({}, { path: `/plan?date=${date}` });
+
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
   });
 
   test('selects the new day after midnight', async () => {

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
@@ -30,13 +30,15 @@ function UnlockedPlan() {
   const { calendar } = usePlanControllers();
   const today = useAppState((state) => state.today);
   const page = useSelectedPage();
+  const navigation = useNavigation<{ setParams: (params: { date: undefined }) => void }>();
   const requestedDate = useDateParam();
 
+  // The parameter is cleared, so that a second link to the same date selects it again.
   useEffect(() => {
     if (!requestedDate) return;
     calendar.selectDate(requestedDate);
-    router.setParams({ date: undefined });
-  }, [calendar, requestedDate]);
+    navigation.setParams({ date: undefined });
+  }, [calendar, navigation, requestedDate]);
 
   const todayButton = page.date !== today && (
     <Button

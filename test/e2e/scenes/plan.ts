@@ -85,7 +85,7 @@ export const planScenes: Scene[] = [
     name: 'plan-chooser-no-match',
     path: '/planned-session/new',
     getData: withPro,
-    prepare: (page, { t }) => page.getByLabel(t('plan.search')).fill('zzz'),
+    prepare: (page, { t }) => page.getByLabel(t('tasks.searchTasks')).fill('zzz'),
   },
   {
     name: 'plan-chooser-empty',

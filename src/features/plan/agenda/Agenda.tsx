@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { toMonthKey } from '@/domain/dateKey';
 import { listAgendaSections, sumPlannedMinutes, type AgendaSection } from '@/domain/plan/agenda';
 import type { CalendarPage } from '@/domain/plan/calendarPage';
-import type { PlannedSession } from '@/domain/schemas/session';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Card, RowGroup } from '@/shared/components/Card';
@@ -22,25 +21,16 @@ import { AgendaRow } from './AgendaRow';
 /** The list is not virtualized, since unmounting a row would end its drag. It grows on request. */
 const ROW_BATCH_SIZE = 25;
 
-function SessionRows({ sessions, isPast }: { sessions: PlannedSession[]; isPast: boolean }) {
+/** A date or month without sessions. `onPlan` is absent if it is in the past. */
+function EmptyRow({ onPlan }: { onPlan?: () => void }) {
   const { t } = useLocalizer();
-  if (sessions.length === 0) {
-    return (
-      <Card>
-        <ListRow
-          icon={isPast ? History : CalendarPlus}
-          label={t('plan.nothingPlanned')}
-          hint={t(isPast ? 'plan.emptyPastHint' : 'plan.emptyHint')}
-        />
-      </Card>
-    );
-  }
   return (
-    <RowGroup>
-      {sessions.map((session) => (
-        <AgendaRow key={session.id} session={session} />
-      ))}
-    </RowGroup>
+    <ListRow
+      icon={onPlan ? CalendarPlus : History}
+      label={t('plan.nothingPlanned')}
+      hint={t(onPlan ? 'plan.emptyHint' : 'plan.emptyPastHint')}
+      onPress={onPlan}
+    />
   );
 }
 
@@ -61,6 +51,8 @@ export function Agenda({ page }: { page: CalendarPage }) {
     onPress: () => router.navigate(planRoutes.newSession(page.date < today ? today : page.date)),
   };
 
+  const emptyRow = <EmptyRow onPlan={isPast ? undefined : planAction.onPress} />;
+
   function renderSection({ date, sessions }: AgendaSection, index: number) {
     const rows = sessions.filter((session) => visibleSessions.has(session));
     if (rows.length === 0 && sessions.length > 0) return null;
@@ -71,7 +63,11 @@ export function Agenda({ page }: { page: CalendarPage }) {
     return (
       <View key={date ?? 'overdue'}>
         <GroupHeading title={title} action={index === 0 ? planAction : undefined} />
-        <SessionRows sessions={rows} isPast={isPast} />
+        <RowGroup>
+          {rows.length > 0
+            ? rows.map((session) => <AgendaRow key={session.id} session={session} />)
+            : emptyRow}
+        </RowGroup>
       </View>
     );
   }
@@ -80,7 +76,7 @@ export function Agenda({ page }: { page: CalendarPage }) {
     return (
       <>
         <GroupHeading title={formatDate(page.date, 'month')} action={planAction} />
-        <SessionRows sessions={[]} isPast={isPast} />
+        <Card>{emptyRow}</Card>
       </>
     );
   }

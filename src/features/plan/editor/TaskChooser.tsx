@@ -1,20 +1,22 @@
 import { router } from 'expo-router';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { sortSuggestions } from '@/domain/tasks/suggestions';
 import { listOpenTasks } from '@/domain/tasks/taskBuckets';
+import { listMatchingTasks } from '@/domain/tasks/taskFilter';
+import { InlineInput } from '@/features/tasks/forms/InlineInput';
 import { CardSegment } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { TextField } from '@/shared/components/TextField';
+import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { STACK_CONTENT_STYLE, StackFrame } from '@/shared/layouts/StackScreen';
 import { CONTENT_COLUMN_STYLE } from '@/shared/layouts/tabLayout';
 import { routes } from '@/shared/navigation/routes';
-import { useAppState, useSetting } from '@/shared/store/RuntimeContext';
+import { useAppState } from '@/shared/store/RuntimeContext';
 
 import { TaskOption } from './TaskOption';
 
@@ -23,31 +25,22 @@ interface TaskChooserProps {
   onExit: () => void;
 }
 
-/** A searchable, virtualized list of the open tasks, in the order of Today's suggestions. */
+/** A searchable, virtualized list of the open tasks, newest first. */
 export function TaskChooser({ onChoose, onExit }: TaskChooserProps) {
   const { t } = useLocalizer();
-  const openTasks = useAppState(({ data }) => listOpenTasks(data.taskBuckets));
-  const workingStyle = useSetting('workingStyle');
-  const lastEnergy = useSetting('lastEnergy');
+  const taskBuckets = useAppState(({ data }) => data.taskBuckets);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const sortedTasks = useMemo(
-    () => sortSuggestions(openTasks, { workingStyle, lastEnergy }),
-    [openTasks, workingStyle, lastEnergy],
-  );
   const matchingTasks = useMemo(
-    () =>
-      sortedTasks.filter(({ title }) =>
-        title.toLowerCase().includes(deferredQuery.trim().toLowerCase()),
-      ),
-    [sortedTasks, deferredQuery],
+    () => listMatchingTasks(taskBuckets, { status: 'open', energy: null, query: deferredQuery }),
+    [taskBuckets, deferredQuery],
   );
-  const hasOpenTasks = openTasks.length > 0;
+  const hasOpenTasks = listOpenTasks(taskBuckets).length > 0;
 
   const emptyState = hasOpenTasks ? (
     <EmptyState
       icon={SearchX}
-      title={t('plan.noMatchTitle')}
+      title={t('tasks.emptyTitle_noMatch')}
       message={t('plan.noMatchMessage')}
       isCompact
     />
@@ -68,7 +61,19 @@ export function TaskChooser({ onChoose, onExit }: TaskChooserProps) {
     <StackFrame title={t('plan.chooseTask')} onExit={onExit}>
       {hasOpenTasks && (
         <View className="pb-3" style={CONTENT_COLUMN_STYLE}>
-          <TextField label={t('plan.search')} value={query} onChangeText={setQuery} />
+          <View className="flex-row items-center gap-2 rounded-control border border-track bg-card px-3">
+            <ThemedIcon icon={Search} size={18} color="secondary" />
+            <InlineInput
+              role="searchbox"
+              aria-label={t('tasks.searchTasks')}
+              placeholder={t('tasks.searchTasks')}
+              value={query}
+              onChangeText={setQuery}
+              autoCorrect={false}
+              autoCapitalize="none"
+              returnKeyType="search"
+            />
+          </View>
         </View>
       )}
       <FlatList
