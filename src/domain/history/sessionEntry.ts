@@ -31,6 +31,11 @@ export function getCalendarDate(
   return startMinute < dayStartHour * 60 ? shiftDate(date, 1) : date;
 }
 
+/** Returns the date and start time of a session that starts at `timeMs`. */
+export function getSessionStart(timeMs: number, dayStartHour: number) {
+  return { date: getDateKey(timeMs, dayStartHour), startMinute: getMinuteOfDay(timeMs) };
+}
+
 /** Returns a completed session of the default preset that ends at `nowMs`, to log from. */
 export function createSessionEndingAt(
   nowMs: number,
@@ -44,8 +49,7 @@ export function createSessionEndingAt(
     breakMin: lastPreset.breakMin,
     startedAtMs,
     endedAtMs: nowMs,
-    date: getDateKey(startedAtMs, dayStartHour),
-    startMinute: getMinuteOfDay(startedAtMs),
+    ...getSessionStart(startedAtMs, dayStartHour),
     energyAtStart: lastEnergy,
     rescues: [],
     actualFocusSec: lastPreset.focusMin * 60,

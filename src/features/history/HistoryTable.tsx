@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Session } from '@/domain/schemas/session';
 import { toWholeMinutes } from '@/domain/time';
@@ -16,11 +16,17 @@ import { PendingHistory } from './PendingHistory';
 
 const COLUMNS = ['date', 'planned', 'actual', 'outcome'] as const;
 const COLUMN_STYLES = {
-  date: { flex: 5 },
-  planned: { flex: 4 },
-  actual: { flex: 4 },
-  outcome: { flex: 6 },
+  date: { flex: 28 },
+  planned: { flex: 21 },
+  actual: { flex: 19 },
+  outcome: { flex: 32 },
 };
+const MAX_COLUMNS_FONT_SCALE = 1.3;
+
+/** Four columns do not fit at a large font size, so each row becomes a sentence. */
+function useHasColumns(): boolean {
+  return useWindowDimensions().fontScale <= MAX_COLUMNS_FONT_SCALE;
+}
 
 function ColumnHeadings() {
   const { t } = useLocalizer();
@@ -54,6 +60,7 @@ interface HistoryHeaderProps {
 /** The heading of the history, then its column headings or the reason that it has no rows. */
 export function HistoryHeader({ taskId, sessions }: HistoryHeaderProps) {
   const { t } = useLocalizer();
+  const hasColumns = useHasColumns();
   const openSessionLog = () =>
     router.navigate({ pathname: '/task/[id]/session/new', params: { id: taskId } });
   return (
@@ -74,13 +81,20 @@ export function HistoryHeader({ taskId, sessions }: HistoryHeaderProps) {
           </AppText>
         </Card>
       )}
-      {sessions !== null && sessions.length > 0 && <ColumnHeadings />}
+      {sessions !== null && sessions.length > 0 && hasColumns && <ColumnHeadings />}
     </>
   );
 }
 
+interface HistoryRowProps {
+  session: Session;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
 /** One session. The row opens the form that corrects or deletes it. */
-export const HistoryRow = memo(function HistoryRow({ session }: { session: Session }) {
+export const HistoryRow = memo(function HistoryRow({ session, isFirst, isLast }: HistoryRowProps) {
+  const hasColumns = useHasColumns();
   const { t, formatMinutes, formatMinuteOfDay, formatRelativeDate } = useLocalizer();
   const today = useAppState((state) => state.today);
   const cells = {
@@ -91,14 +105,10 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Sessi
     outcome: t(`history.outcome_${session.outcome}`),
   };
   const params = { id: session.taskId, sessionId: session.id };
-  return (
-    <PressTarget
-      aria-label={t('history.rowLabel', cells)}
-      accessibilityHint={t('history.rowHint')}
-      feedback="dim"
-      onPress={() => router.navigate({ pathname: '/task/[id]/session/[sessionId]', params })}
-      className="min-h-14 flex-row items-center gap-1 px-4 py-2"
-    >
+  const label = t('history.rowLabel', cells);
+  const columns = (
+    <>
+      {' '}
       <View style={COLUMN_STYLES.date}>
         <AppText variant="footnote" weight="semibold">
           {cells.date}
@@ -116,6 +126,25 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Sessi
       <View style={COLUMN_STYLES.outcome}>
         <OutcomeLabel session={session} />
       </View>
-    </PressTarget>
+    </>
+  );
+  return (
+    <CardSegment isFirst={isFirst && !hasColumns} isLast={isLast}>
+      <PressTarget
+        aria-label={label}
+        accessibilityHint={t('history.rowHint')}
+        feedback="dim"
+        onPress={() => router.navigate({ pathname: '/task/[id]/session/[sessionId]', params })}
+        className="min-h-14 flex-row items-center gap-1 px-4 py-2"
+      >
+        {hasColumns ? (
+          columns
+        ) : (
+          <AppText variant="footnote" className="flex-1">
+            {label}
+          </AppText>
+        )}
+      </PressTarget>
+    </CardSegment>
   );
 });

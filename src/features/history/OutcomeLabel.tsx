@@ -10,6 +10,8 @@ export function OutcomeLabel({ session }: { session: Session }) {
       variant="caption"
       weight="semibold"
       align="end"
+      numberOfLines={1}
+      adjustsFontSizeToFit
       color={session.state === 'completed' ? 'success' : 'secondary'}
     >
       {t(`history.outcome_${session.outcome}`)}

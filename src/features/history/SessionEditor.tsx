@@ -25,9 +25,9 @@ export function SessionEditor({ session, isStored }: { session: Session; isStore
   const today = useAppState((state) => state.today);
   const dayStartHour = useSetting('dayStartHour');
   const task = useTask(session.taskId);
-  const { form, previewSession, getInputProps, submitEditor, closeEditor } =
-    useSessionForm(session);
-  const { values, errors, setFieldValue } = form;
+  const editor = useSessionForm(session, isStored);
+  const { frameProps, previewSession, getInputProps } = editor;
+  const { values, errors } = editor.form;
   const calendarDate = getCalendarDate(values, dayStartHour);
   const afterMidnightHint = t('history.afterMidnight', {
     date: formatDate(calendarDate, 'dayMonthShort'),
@@ -35,24 +35,24 @@ export function SessionEditor({ session, isStored }: { session: Session; isStore
 
   async function changeDate(): Promise<void> {
     const date = await pickDate({ title: t('history.date'), value: values.date, max: today });
-    if (date !== null) await setFieldValue('date', date);
+    if (date !== null) editor.changeStart({ date });
   }
 
   async function changeStartTime(): Promise<void> {
     const minute = await pickTime({ title: t('history.startTime'), value: values.startMinute });
-    if (minute !== null) await setFieldValue('startMinute', minute);
+    if (minute !== null) editor.changeStart({ startMinute: minute });
   }
 
   async function handleDelete(): Promise<void> {
     await deleteSession(session.id);
     showToast({ message: t('history.deleted'), onUndo: () => void saveSession(session) });
-    closeEditor();
+    editor.closeEditor();
   }
 
   return (
     <EditorFrame
       title={t(isStored ? 'history.editSession' : 'history.logSession')}
-      onSave={submitEditor}
+      {...frameProps}
       onDelete={isStored ? handleDelete : undefined}
     >
       <AppText variant="heading" numberOfLines={3} className="mb-4 mt-2">
@@ -86,6 +86,7 @@ export function SessionEditor({ session, isStored }: { session: Session; isStore
           suffix={t('tasks.minutesUnit')}
           className="flex-1"
           {...getInputProps('actualFocusMin')}
+          onChangeText={editor.changeActualMinutes}
         />
       </View>
       <RowGroup className="mt-5">

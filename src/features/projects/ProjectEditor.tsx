@@ -30,7 +30,7 @@ export function ProjectEditor({ project }: { project?: Project }) {
     color: project?.color ?? selectUnusedColor(store.getState().data.projects),
     plannedSessions: localizeDigits(String(project?.plannedSessions ?? DEFAULT_PLANNED_SESSIONS)),
   }));
-  const { form, getInputProps, submitEditor, closeEditor } = useEditorForm({
+  const { form, getInputProps, frameProps, closeEditor } = useEditorForm({
     initialValues,
     schema: projectFormSchema,
     getMessage: (field, issue) =>
@@ -49,7 +49,7 @@ export function ProjectEditor({ project }: { project?: Project }) {
   return (
     <EditorFrame
       title={t(project ? 'projects.project' : 'projects.newProject')}
-      onSave={submitEditor}
+      {...frameProps}
       onDelete={project && (() => handleDelete(project))}
     >
       {project && (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -12,6 +13,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useTabContentStyle } from '@/shared/layouts/tabLayout';
 import { TabFrame, TabTitle } from '@/shared/layouts/TabScreen';
+import { routes } from '@/shared/navigation/routes';
 import { useAppState } from '@/shared/store/RuntimeContext';
 
 import { ADD_BUTTON_CLEARANCE, AddTaskButton } from './list/AddTaskButton';
@@ -45,6 +47,13 @@ export function TasksScreen() {
   function toggleSearch(): void {
     setIsSearchOpen(!isSearchOpen);
     changeFilter({ query: '' });
+  }
+
+  /** Also resets the filters, which could hide the new task. */
+  function openTaskEditor(): void {
+    setFilter(INITIAL_FILTER);
+    setIsSearchOpen(false);
+    router.navigate(routes.newTask);
   }
 
   const searchButton = (
@@ -100,7 +109,7 @@ export function TasksScreen() {
           </CardSegment>
         )}
       />
-      <AddTaskButton />
+      <AddTaskButton onPress={openTaskEditor} />
     </TabFrame>
   );
 }

@@ -144,7 +144,13 @@ export const tasksScenes: Scene[] = [
   { name: 'history-correct', path: '/task/report/session/session', getData: withEveryOutcome },
   {
     name: 'history-invalid',
-    path: '/task/report/session/new',
+    path: '/task/report/session/session',
+    getData: (data) => ({
+      ...data,
+      sessionsByMonth: groupSessionsByMonth([
+        buildSession({ id: 'session', taskId: 'report', startMinute: 570 }),
+      ]),
+    }),
     prepare: (page, { t }) => getControl(page, t('history.actual'), 'textbox').fill('90'),
   },
   { name: 'project-new', path: '/project/new' },

@@ -5,7 +5,6 @@ import { FlatList } from 'react-native';
 import type { Task } from '@/domain/schemas/task';
 import { HistoryHeader, HistoryRow } from '@/features/history/HistoryTable';
 import { useTaskSessions } from '@/features/history/useTaskSessions';
-import { CardSegment } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { NotFoundScreen } from '@/shared/layouts/NotFoundScreen';
@@ -50,9 +49,7 @@ function TaskDetail({ task }: { task: Task }) {
           </>
         }
         renderItem={({ item, index }) => (
-          <CardSegment isFirst={false} isLast={index === lastIndex}>
-            <HistoryRow session={item} />
-          </CardSegment>
+          <HistoryRow session={item} isFirst={index === 0} isLast={index === lastIndex} />
         )}
       />
     </StackFrame>

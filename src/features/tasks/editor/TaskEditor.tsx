@@ -23,7 +23,7 @@ interface TaskEditorProps {
 export function TaskEditor({ task, initialProjectId }: TaskEditorProps) {
   const { t } = useLocalizer();
   const requestDeletion = useTaskDeletion();
-  const { form, getInputProps, registerInput, submitEditor, closeEditor } = useTaskForm(
+  const { form, getInputProps, registerInput, frameProps, closeEditor } = useTaskForm(
     task,
     initialProjectId,
   );
@@ -38,7 +38,7 @@ export function TaskEditor({ task, initialProjectId }: TaskEditorProps) {
   return (
     <EditorFrame
       title={t(task ? 'tasks.editTask' : 'tasks.newTask')}
-      onSave={submitEditor}
+      {...frameProps}
       onDelete={task && (() => handleDelete(task))}
     >
       <TextField

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 
 import { Button } from '@/shared/components/Button';
@@ -13,14 +13,16 @@ import { useFocusedInputScroll } from './useFocusedInputScroll';
 interface EditorFrameProps extends PropsWithChildren {
   title: string;
   onSave: () => void;
+  getFocusedInput: () => TextInput | undefined;
   /** Omitted for a record that is not stored yet. */
   onDelete?: () => void;
 }
 
 /** The screen of an editor. Save and the focused input stay above the keyboard. */
-export function EditorFrame({ title, onSave, onDelete, children }: EditorFrameProps) {
+export function EditorFrame(props: EditorFrameProps) {
+  const { title, onSave, onDelete, getFocusedInput, children } = props;
   const { t } = useLocalizer();
-  const { scrollProps, contentProps } = useFocusedInputScroll();
+  const { scrollProps, contentProps } = useFocusedInputScroll(getFocusedInput);
   return (
     <StackFrame
       title={title}

@@ -25,7 +25,7 @@ export function useEditorForm<Values extends object, Output>(
 ) {
   const { initialValues, schema, getMessage, onSave } = options;
   const playHaptic = useHaptics();
-  const inputsRef = useRef(new Map<string, TextInput | null>());
+  const inputsRef = useRef(new Map<string, TextInput>());
   const isClosedRef = useRef(false);
   const form = useFormik<Values>({
     initialValues,
@@ -35,8 +35,13 @@ export function useEditorForm<Values extends object, Output>(
   const disableDiscardGuard = useDiscardGuard(form.dirty);
 
   const registerInput = useCallback<RegisterInput>((path, input) => {
-    inputsRef.current.set(path, input);
+    if (input) inputsRef.current.set(path, input);
+    else inputsRef.current.delete(path);
   }, []);
+
+  function getFocusedInput(): TextInput | undefined {
+    return [...inputsRef.current.values()].find((input) => input.isFocused());
+  }
 
   /** Leaves the screen by calling `navigate`, without the discard question. */
   function closeEditor(navigate = goBack): void {
@@ -74,5 +79,6 @@ export function useEditorForm<Values extends object, Output>(
     };
   }
 
-  return { form, getInputProps, registerInput, submitEditor, closeEditor };
+  const frameProps = { onSave: submitEditor, getFocusedInput };
+  return { form, frameProps, getInputProps, registerInput, closeEditor };
 }

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import type { FocusEvent, LayoutChangeEvent, ScrollView, View } from 'react-native';
+import type { LayoutChangeEvent, ScrollView, TextInput, View } from 'react-native';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 /** Leaves room below an input for its error message. */
@@ -9,17 +9,16 @@ const BOTTOM_MARGIN = 48;
  * Scrolls the focused input into view when it gains focus, when the keyboard shrinks the viewport,
  * and when the content grows. `contentProps` belong on the scroll view's only child.
  */
-export function useFocusedInputScroll() {
+export function useFocusedInputScroll(getFocusedInput: () => TextInput | undefined) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const focusedInputRef = useRef<FocusEvent['target']>(null);
   const heightsRef = useRef({ viewport: 0, content: 0 });
   const scrollOffset = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   function scrollToFocusedInput(): void {
     if (!contentRef.current) return;
-    focusedInputRef.current?.measureLayout(contentRef.current, (_x, top, _width, height) => {
+    getFocusedInput()?.measureLayout(contentRef.current, (_x, top, _width, height) => {
       const minOffset = top + height + BOTTOM_MARGIN - heightsRef.current.viewport;
       // An input that is taller than the viewport is left to the platform, which follows the caret.
       if (minOffset > top) return;
@@ -40,15 +39,6 @@ export function useFocusedInputScroll() {
     if (hasGrown) scrollToFocusedInput();
   }
 
-  function handleFocus({ target }: FocusEvent): void {
-    focusedInputRef.current = target;
-    scrollToFocusedInput();
-  }
-
-  function handleBlur({ target }: FocusEvent): void {
-    if (focusedInputRef.current === target) focusedInputRef.current = null;
-  }
-
   return {
     scrollProps: {
       ref: scrollRef,
@@ -56,6 +46,6 @@ export function useFocusedInputScroll() {
       onLayout: handleViewportLayout,
       onContentSizeChange: handleContentSizeChange,
     },
-    contentProps: { ref: contentRef, onFocus: handleFocus, onBlur: handleBlur },
+    contentProps: { ref: contentRef, onFocus: scrollToFocusedInput },
   };
 }

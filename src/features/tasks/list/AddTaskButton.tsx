@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useContext } from 'react';
 import { View } from 'react-native';
@@ -7,14 +6,13 @@ import { PressTarget } from '@/shared/components/PressTarget';
 import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { BottomBarsHeightContext, CONTENT_COLUMN_STYLE } from '@/shared/layouts/tabLayout';
-import { routes } from '@/shared/navigation/routes';
 import { SHADOWS } from '@/shared/theme/tokens';
 
 /** The padding that lets the last row of a list scroll clear of the button. */
 export const ADD_BUTTON_CLEARANCE = 64;
 
 /** The + button, which floats above the tab bar. */
-export function AddTaskButton() {
+export function AddTaskButton({ onPress }: { onPress: () => void }) {
   const { t } = useLocalizer();
   const bottom = useContext(BottomBarsHeightContext) + 12;
   return (
@@ -22,7 +20,7 @@ export function AddTaskButton() {
       <View pointerEvents="box-none" className="items-end" style={CONTENT_COLUMN_STYLE}>
         <PressTarget
           aria-label={t('tasks.addTask')}
-          onPress={() => router.navigate(routes.newTask)}
+          onPress={onPress}
           className="h-14 w-14 items-center justify-center rounded-full bg-fill"
           style={SHADOWS.floating}
         >
