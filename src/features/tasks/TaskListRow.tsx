@@ -24,10 +24,16 @@ interface TaskListRowProps {
   task: Task;
   /** Offered to screen readers as an action of the row, in place of the swipe. */
   onDelete?: () => void;
+  /** Presses are ignored while it returns true, so that the release of a swipe is not a tap. */
+  isSwiped?: () => boolean;
 }
 
 /** A task with its done checkbox and its play button, or Restore if archived. The row opens Task Detail. */
-export const TaskListRow = memo(function TaskListRow({ task, onDelete }: TaskListRowProps) {
+export const TaskListRow = memo(function TaskListRow({
+  task,
+  onDelete,
+  isSwiped,
+}: TaskListRowProps) {
   const { t, formatMinutes, joinDetails } = useLocalizer();
   const changeStatus = useTaskStatusChange();
   const { startDefaultPreset } = useSessionLauncher();
@@ -43,6 +49,12 @@ export const TaskListRow = memo(function TaskListRow({ task, onDelete }: TaskLis
     projectName,
   ]);
 
+  function ignoreWhileSwiped(handlePress: () => void) {
+    return () => {
+      if (!isSwiped?.()) handlePress();
+    };
+  }
+
   return (
     <View className="flex-row items-center bg-card pe-3 ps-1">
       {status === 'archived' ? (
@@ -54,7 +66,7 @@ export const TaskListRow = memo(function TaskListRow({ task, onDelete }: TaskLis
           role="checkbox"
           aria-label={t('tasks.markDone', { title })}
           aria-checked={status === 'done'}
-          onPress={() => changeStatus(id, status === 'done' ? 'open' : 'done')}
+          onPress={ignoreWhileSwiped(() => changeStatus(id, status === 'done' ? 'open' : 'done'))}
           className="h-14 w-[46px] items-center justify-center"
         >
           <CheckCircle isChecked={status === 'done'} />
@@ -66,7 +78,7 @@ export const TaskListRow = memo(function TaskListRow({ task, onDelete }: TaskLis
         accessibilityActions={onDelete && [{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={onDelete}
         feedback="dim"
-        onPress={() => router.navigate(routes.taskDetail(id))}
+        onPress={ignoreWhileSwiped(() => router.navigate(routes.taskDetail(id)))}
         className="min-h-[58px] flex-1 justify-center py-2 pe-2"
       >
         <AppText
@@ -79,7 +91,10 @@ export const TaskListRow = memo(function TaskListRow({ task, onDelete }: TaskLis
         <EnergyLabel energy={energy} details={details} />
       </PressTarget>
       {status === 'open' && (
-        <PlayButton label={t('tasks.startNow', { title })} onPress={() => startDefaultPreset(id)} />
+        <PlayButton
+          label={t('tasks.startNow', { title })}
+          onPress={ignoreWhileSwiped(() => startDefaultPreset(id))}
+        />
       )}
       {status === 'archived' && (
         <IconButton
@@ -87,7 +102,7 @@ export const TaskListRow = memo(function TaskListRow({ task, onDelete }: TaskLis
           color="accent"
           background="none"
           label={t('tasks.restoreNamed', { title })}
-          onPress={() => changeStatus(id, 'open')}
+          onPress={ignoreWhileSwiped(() => changeStatus(id, 'open'))}
         />
       )}
     </View>

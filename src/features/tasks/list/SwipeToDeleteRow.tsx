@@ -70,7 +70,7 @@ export const SwipeToDeleteRow = memo(function SwipeToDeleteRow({ task }: { task:
           </View>
         </Animated.View>
         <Animated.View style={rowStyle}>
-          <TaskListRow task={task} onDelete={confirmDeletion} />
+          <TaskListRow task={task} onDelete={confirmDeletion} isSwiped={() => distance.get() > 0} />
         </Animated.View>
       </View>
     </GestureDetector>
