@@ -16,10 +16,10 @@ import { PendingHistory } from './PendingHistory';
 
 const COLUMNS = ['date', 'planned', 'actual', 'outcome'] as const;
 const COLUMN_STYLES = {
-  date: { flex: 28 },
-  planned: { flex: 21 },
-  actual: { flex: 19 },
-  outcome: { flex: 32 },
+  date: { flex: 4 },
+  planned: { flex: 3 },
+  actual: { flex: 3 },
+  outcome: { width: 82 },
 };
 const MAX_COLUMNS_FONT_SCALE = 1.3;
 
@@ -97,11 +97,12 @@ export const HistoryRow = memo(function HistoryRow({ session, isFirst, isLast }:
   const hasColumns = useHasColumns();
   const { t, formatMinutes, formatMinuteOfDay, formatRelativeDate } = useLocalizer();
   const today = useAppState((state) => state.today);
+  const actualMin = toWholeMinutes(session.actualFocusSec);
   const cells = {
     date: formatRelativeDate(session.date, today),
     time: formatMinuteOfDay(session.startMinute),
     planned: formatMinutes(session.plannedFocusMin),
-    actual: formatMinutes(toWholeMinutes(session.actualFocusSec)),
+    actual: formatMinutes(actualMin),
     outcome: t(`history.outcome_${session.outcome}`),
   };
   const params = { id: session.taskId, sessionId: session.id };
@@ -118,10 +119,10 @@ export const HistoryRow = memo(function HistoryRow({ session, isFirst, isLast }:
         </AppText>
       </View>
       <AppText variant="footnote" color="secondary" style={COLUMN_STYLES.planned}>
-        {cells.planned}
+        {t('history.minutesCell', { minutes: session.plannedFocusMin })}
       </AppText>
       <AppText variant="footnote" weight="semibold" style={COLUMN_STYLES.actual}>
-        {cells.actual}
+        {t('history.minutesCell', { minutes: actualMin })}
       </AppText>
       <View style={COLUMN_STYLES.outcome}>
         <OutcomeLabel session={session} />

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Project } from '@/domain/schemas/project';
+import { ScrollRow } from '@/features/tasks/ScrollRow';
 import { AppText } from '@/shared/components/AppText';
 import { CARD_CLASSES } from '@/shared/components/Card';
 import { GroupHeading } from '@/shared/components/GroupHeading';
@@ -75,16 +76,11 @@ export const ProjectCards = memo(function ProjectCards() {
           </AppText>
         </View>
       ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={{ marginHorizontal: -SCREEN_GUTTER }}
-          contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, gap: CARD_GAP }}
-        >
+        <ScrollRow gap={CARD_GAP}>
           {projects.map((project) => (
             <ProjectTile key={project.id} project={project} width={cardWidth} />
           ))}
-        </ScrollView>
+        </ScrollRow>
       )}
     </>
   );

@@ -12,6 +12,8 @@ import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { routes } from '@/shared/navigation/routes';
 import { useAppState } from '@/shared/store/RuntimeContext';
 
+import { ScrollRow } from '../ScrollRow';
+
 const COMMON_ESTIMATES_MIN = [10, 25, 50, 90];
 const DIFFICULTIES = [1, 2, 3, 4, 5];
 
@@ -31,19 +33,17 @@ export function EstimateField(inputProps: EstimateFieldProps) {
   return (
     <>
       <NumberField label={t('tasks.estimate')} suffix={t('tasks.minutesUnit')} {...inputProps} />
-      <View
-        role="radiogroup"
-        aria-label={t('tasks.commonLengths')}
-        className="mt-1 flex-row flex-wrap gap-x-1.5"
-      >
-        {COMMON_ESTIMATES_MIN.map((minutes) => (
-          <Chip
-            key={minutes}
-            label={formatMinutes(minutes)}
-            isSelected={parseWholeNumber(value) === minutes}
-            onPress={() => onChangeText(localizeDigits(String(minutes)))}
-          />
-        ))}
+      <View role="radiogroup" aria-label={t('tasks.commonLengths')} className="mt-1">
+        <ScrollRow gap={6}>
+          {COMMON_ESTIMATES_MIN.map((minutes) => (
+            <Chip
+              key={minutes}
+              label={formatMinutes(minutes)}
+              isSelected={parseWholeNumber(value) === minutes}
+              onPress={() => onChangeText(localizeDigits(String(minutes)))}
+            />
+          ))}
+        </ScrollRow>
       </View>
     </>
   );

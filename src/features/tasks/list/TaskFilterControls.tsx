@@ -12,6 +12,7 @@ import { useAppState } from '@/shared/store/RuntimeContext';
 import { usePalette } from '@/shared/theme/ThemeScope';
 
 import { InlineInput } from '../forms/InlineInput';
+import { ScrollRow } from '../ScrollRow';
 
 interface TaskFilterControlsProps {
   filter: TaskListFilter;
@@ -55,25 +56,23 @@ export function TaskFilterControls({ filter, isSearchOpen, onChange }: TaskFilte
         value={filter.status}
         onChange={(status) => onChange({ status })}
       />
-      <View
-        role="radiogroup"
-        aria-label={t('tasks.energy')}
-        className="flex-row flex-wrap gap-x-1.5"
-      >
-        <Chip
-          label={t('tasks.allEnergies')}
-          isSelected={filter.energy === null}
-          onPress={() => onChange({ energy: null })}
-        />
-        {ENERGY_LEVELS.map((energy) => (
+      <View role="radiogroup" aria-label={t('tasks.energy')}>
+        <ScrollRow gap={6}>
           <Chip
-            key={energy}
-            label={t(`common.energy_${energy}`)}
-            dotColor={palette[energy]}
-            isSelected={filter.energy === energy}
-            onPress={() => onChange({ energy })}
+            label={t('tasks.allEnergies')}
+            isSelected={filter.energy === null}
+            onPress={() => onChange({ energy: null })}
           />
-        ))}
+          {ENERGY_LEVELS.map((energy) => (
+            <Chip
+              key={energy}
+              label={t(`common.energy_${energy}`)}
+              dotColor={palette[energy]}
+              isSelected={filter.energy === energy}
+              onPress={() => onChange({ energy })}
+            />
+          ))}
+        </ScrollRow>
       </View>
     </View>
   );

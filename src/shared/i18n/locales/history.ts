@@ -13,6 +13,7 @@ export const historyMessages = defineMessages({
     outcome_rescheduled: 'Rescheduled',
     outcome_abandoned: 'Abandoned',
     rowLabel: '%{date}, %{time}: planned %{planned}, actual %{actual}, %{outcome}',
+    minutesCell: '%{minutes} min',
     rowHint: 'Correct or delete this session',
     sessionCount: { one: '%{count} session', other: '%{count} sessions' },
     empty: 'No sessions yet. Start one, or log time that you have already spent.',
@@ -42,6 +43,7 @@ export const historyMessages = defineMessages({
     outcome_rescheduled: 'Reportée',
     outcome_abandoned: 'Abandonnée',
     rowLabel: '%{date}, %{time} : prévu %{planned}, réel %{actual}, %{outcome}',
+    minutesCell: '%{minutes} min',
     rowHint: 'Corriger ou supprimer cette session',
     sessionCount: { one: '%{count} session', other: '%{count} sessions' },
     empty: 'Aucune session. Démarrez-en une, ou saisissez le temps déjà passé.',
@@ -71,6 +73,7 @@ export const historyMessages = defineMessages({
     outcome_rescheduled: 'مؤجّلة',
     outcome_abandoned: 'متروكة',
     rowLabel: '%{date}، %{time}: المخطط %{planned}، الفعلي %{actual}، %{outcome}',
+    minutesCell: '%{minutes} د',
     rowHint: 'تصحيح هذه الجلسة أو حذفها',
     sessionCount: {
       zero: 'لا جلسات',
