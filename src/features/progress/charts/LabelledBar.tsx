@@ -14,21 +14,23 @@ interface LabelledBarProps {
 
 export function LabelledBar({ label, value, fraction, color, caption }: LabelledBarProps) {
   return (
-    <View accessible className="gap-1.5">
+    <View>
       <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <AppText variant="label">{label}</AppText>
-          {caption ? (
-            <AppText variant="caption" color="secondary">
-              {caption}
-            </AppText>
-          ) : null}
-        </View>
+        <AppText variant="label" className="flex-1">
+          {label}
+        </AppText>
         <AppText variant="footnote" color="secondary" align="end" className="max-w-[60%]">
           {value}
         </AppText>
       </View>
-      <ProgressBar fraction={fraction} color={color} />
+      {caption ? (
+        <AppText variant="caption" color="secondary">
+          {caption}
+        </AppText>
+      ) : null}
+      <View className="mt-1.5">
+        <ProgressBar fraction={fraction} color={color} />
+      </View>
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function PeriodPager({ title, period, paging, hasLockedHistory = false }:
   const { pageIndex, isLastPage, setPageIndex } = paging;
   const isLocked = isLastPage && hasLockedHistory;
   return (
-    <View className="-my-3 -me-3 flex-row items-center">
+    <View className="z-10 -my-3 -me-3 flex-row items-center">
       <AppText
         role="heading"
         variant="footnote"

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -43,7 +44,8 @@ export function SelectableBarChart({
   const playHaptic = useHaptics();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const maxMinutes = Math.max(...bars.map(({ minutes }) => minutes));
-  const bestBar = bars.find(({ minutes }) => minutes > 0 && minutes === maxMinutes);
+  const isEmpty = maxMinutes === 0;
+  const bestBar = isEmpty ? undefined : bars.find(({ minutes }) => minutes === maxMinutes);
   const selectedBar = bars.find(({ key, isLocked }) => key === selectedKey && !isLocked) ?? bestBar;
 
   function selectBar(bar: Bar): void {
@@ -76,10 +78,15 @@ export function SelectableBarChart({
             onPress={() => selectBar(bar)}
             className="flex-1 items-center gap-1.5"
           >
-            <View className="w-3/4 items-center justify-end" style={{ height: CHART_HEIGHT }}>
-              {bar.isLocked ? (
-                <ThemedIcon icon={Lock} size={16} color="secondary" />
-              ) : (
+            <View
+              className={clsx(
+                'w-3/4 items-center justify-end rounded-control',
+                isEmpty ? 'bg-background' : 'bg-transparent',
+              )}
+              style={{ height: CHART_HEIGHT }}
+            >
+              {bar.isLocked && <ThemedIcon icon={Lock} size={16} color="secondary" />}
+              {!bar.isLocked && !isEmpty && (
                 <ChartBar
                   value={bar.minutes}
                   maxValue={maxMinutes}

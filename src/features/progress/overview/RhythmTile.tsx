@@ -15,6 +15,7 @@ import { useAppState } from '@/shared/store/RuntimeContext';
 import { usePalette } from '@/shared/theme/ThemeScope';
 
 import { ScoreTile } from './ScoreTile';
+import { ChartCaption } from '../charts/ChartCard';
 import { LabelledBar } from '../charts/LabelledBar';
 
 const MAX_SCORE = MAX_DAY_POINTS + MAX_COMPLETION_POINTS;
@@ -25,7 +26,8 @@ function RhythmSheet({ rhythm, onClose }: { rhythm: RhythmScore; onClose: () => 
   const terms = [
     {
       label: t('progress.rhythmShowingUp'),
-      hint: t('progress.rhythmShowingUpHint', {
+      hint: t('progress.rhythmShowingUpHint'),
+      ratio: t('common.partOfTotal', {
         part: rhythm.activeDayCount,
         total: RHYTHM_DAY_COUNT,
       }),
@@ -34,7 +36,8 @@ function RhythmSheet({ rhythm, onClose }: { rhythm: RhythmScore; onClose: () => 
     },
     {
       label: t('progress.rhythmFollowingThrough'),
-      hint: t('progress.rhythmFollowingThroughHint', {
+      hint: t('progress.rhythmFollowingThroughHint'),
+      ratio: t('common.partOfTotal', {
         part: rhythm.completedCount,
         total: rhythm.plannedCount,
       }),
@@ -50,7 +53,7 @@ function RhythmSheet({ rhythm, onClose }: { rhythm: RhythmScore; onClose: () => 
       <AppText color="secondary" className="mt-1">
         {t('progress.rhythmExplanation', { dayCount: RHYTHM_DAY_COUNT })}
       </AppText>
-      {terms.map(({ label, hint, points, total }) => (
+      {terms.map(({ label, hint, ratio, points, total }) => (
         <Card key={label} className="mt-3 gap-2 p-4">
           <LabelledBar
             label={label}
@@ -58,9 +61,7 @@ function RhythmSheet({ rhythm, onClose }: { rhythm: RhythmScore; onClose: () => 
             fraction={points / total}
             color={success}
           />
-          <AppText variant="footnote" color="secondary">
-            {hint}
-          </AppText>
+          <ChartCaption label={hint} value={ratio} />
         </Card>
       ))}
     </Sheet>

@@ -51,7 +51,7 @@ function MonthGrid({ month, totals, getColor }: MonthGridProps) {
           value: totals.activeDates.size,
         }),
       ])}
-      className="w-1/4 gap-0.5 px-1"
+      className="w-1/4 gap-0.5 px-1.5"
     >
       <AppText variant="tiny" color="secondary" numberOfLines={1}>
         {formatDate(monthStart, 'monthShort')}
@@ -80,7 +80,7 @@ export function HeatmapCard({ months }: { months: HeatmapMonth[] }) {
     colors[minutes === 0 ? 0 : Math.ceil((minutes / maxMinutes) * LEVEL_OPACITIES.length)];
   return (
     <ChartCard title={t('progress.heatmap')}>
-      <View className="-mx-1 flex-row flex-wrap gap-y-2">
+      <View className="-mx-1.5 flex-row flex-wrap gap-y-2">
         {months.map((item) => (
           <MonthGrid key={item.month} {...item} getColor={getColor} />
         ))}
