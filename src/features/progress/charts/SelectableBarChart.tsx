@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -9,6 +8,8 @@ import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useActions } from '@/shared/store/RuntimeContext';
+import { applyOpacity } from '@/shared/theme/palette';
+import { usePalette } from '@/shared/theme/ThemeScope';
 
 import { ChartBar } from './ChartBar';
 import { ChartCaption } from './ChartCard';
@@ -42,6 +43,7 @@ export function SelectableBarChart({
   const { t, formatDuration } = useLocalizer();
   const { setReachedLimit } = useActions();
   const playHaptic = useHaptics();
+  const emptyColor = applyOpacity(usePalette().track, 0.45);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const maxMinutes = Math.max(...bars.map(({ minutes }) => minutes));
   const isEmpty = maxMinutes === 0;
@@ -79,11 +81,8 @@ export function SelectableBarChart({
             className="flex-1 items-center gap-1.5"
           >
             <View
-              className={clsx(
-                'w-3/4 items-center justify-end rounded-control',
-                isEmpty ? 'bg-background' : 'bg-transparent',
-              )}
-              style={{ height: CHART_HEIGHT }}
+              className="w-3/4 items-center justify-end rounded-control"
+              style={{ height: CHART_HEIGHT, backgroundColor: isEmpty ? emptyColor : undefined }}
             >
               {bar.isLocked && <ThemedIcon icon={Lock} size={16} color="secondary" />}
               {!bar.isLocked && !isEmpty && (
