@@ -14,7 +14,7 @@ import { enterText, launchApp, pressControl, settleApp } from '../../../test/lau
 import { launchRuntime } from '../../../test/launchRuntime';
 
 function buildTasks(count: number) {
-  return Array.from({ length: count }, (_, index) => buildTask({ title: `Task ${index + 1}` }));
+  return Array.from({ length: count }, (_, index) => buildTask({ title: `Task ${101 + index}` }));
 }
 
 function buildProjects(count: number) {
@@ -242,6 +242,17 @@ describe('a lapsed user with 40 tasks', () => {
     await launchAndLapse('/tasks');
 
     expect(screen.getByRole('heading', { name: '40 open tasks' })).toBeOnTheScreen();
+  });
+
+  test('finds the row of each one in Tasks', async () => {
+    await launchAndLapse('/tasks');
+    await pressControl('Search');
+
+    for (const { title } of tasks) {
+      await enterText('Search tasks', title);
+
+      expect(screen.getByText(title)).toBeOnTheScreen();
+    }
   });
 
   test('can edit one without a prompt', async () => {
