@@ -8,7 +8,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { StackScreen } from '@/shared/layouts/StackScreen';
 
-import { PRIVACY_PATH } from './legalPaths';
+import { PRIVACY_PATH } from './paths';
 
 const SECTION_NAMES = ['use', 'payment', 'renewal', 'refunds', 'lapse', 'data'] as const;
 

@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import Pipette from 'lucide-react-native/icons/pipette';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { canUseTheme } from '@/domain/freeLimits';
@@ -16,39 +16,30 @@ import { PRESET_THEME_IDS, PRESET_THEMES, resolveThemeId } from '@/shared/theme/
 import { useColorMode } from '@/shared/theme/ThemeScope';
 
 import { ColorSwatch } from './ColorSwatch';
-import { CustomAccentSheet } from './CustomAccentSheet';
+import { CUSTOM_ACCENT_PATH } from './paths';
 
 function CustomAccentRow({ isSelected }: { isSelected: boolean }) {
   const { t } = useLocalizer();
   const { setReachedLimit } = useActions();
   const isLocked = !canUseTheme({ isPro: useSetting('isPro') }, 'custom');
-  const [isEditing, setIsEditing] = useState(false);
   const name = t('upgrade.customAccent');
   const status = isSelected ? t('upgrade.customAccentInUse') : undefined;
   return (
-    <>
-      <PressTarget
-        aria-label={isLocked ? t('upgrade.needsPro', { name }) : name}
-        accessibilityHint={status}
-        feedback="dim"
-        onPress={() => (isLocked ? setReachedLimit('themes') : setIsEditing(true))}
-        className="mt-2 min-h-11 flex-row items-center gap-3"
-      >
-        <RowLabel icon={Pipette} label={name} />
-        {status && (
-          <AppText variant="footnote" weight="semibold" color="accent">
-            {status}
-          </AppText>
-        )}
-        <ThemedIcon
-          icon={isLocked ? Lock : ChevronRight}
-          size={18}
-          color="secondary"
-          isDirectional
-        />
-      </PressTarget>
-      {isEditing && <CustomAccentSheet onClose={() => setIsEditing(false)} />}
-    </>
+    <PressTarget
+      aria-label={isLocked ? t('upgrade.needsPro', { name }) : name}
+      accessibilityHint={status}
+      feedback="dim"
+      onPress={() => (isLocked ? setReachedLimit('themes') : router.navigate(CUSTOM_ACCENT_PATH))}
+      className="mt-2 min-h-11 flex-row items-center gap-3"
+    >
+      <RowLabel icon={Pipette} label={name} />
+      {status && (
+        <AppText variant="footnote" weight="semibold" color="accent">
+          {status}
+        </AppText>
+      )}
+      <ThemedIcon icon={isLocked ? Lock : ChevronRight} size={18} color="secondary" isDirectional />
+    </PressTarget>
   );
 }
 

@@ -20,7 +20,7 @@ import { ScreenFooter, StackHeader } from '@/shared/layouts/StackScreen';
 import { CONTENT_COLUMN_STYLE } from '@/shared/layouts/tabLayout';
 import { useSetting } from '@/shared/store/RuntimeContext';
 
-import { PRIVACY_PATH, TERMS_PATH } from './legalPaths';
+import { PRIVACY_PATH, TERMS_PATH } from './paths';
 
 const BENEFITS = [
   { name: 'plan', icon: CalendarDays },

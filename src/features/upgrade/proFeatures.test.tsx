@@ -103,6 +103,23 @@ describe('Settings', () => {
     expect(getSettings()).toMatchObject({ theme: 'custom', customAccent: '#EA580C' });
   });
 
+  test('returns from the editor once the colour is saved', async () => {
+    const { getPathname } = await openSettings({ isPro: true });
+
+    await submitHexCode('FF8800');
+
+    expect(getPathname()).toBe('/settings');
+  });
+
+  test('refuses a custom accent from a free user who links to the editor', async () => {
+    const { getData } = await launchApp({ path: '/settings/accent', data: buildData() });
+
+    await pressControl('Use this colour');
+
+    expect(screen.getByRole('heading', { name: 'More themes with Pro' })).toBeOnTheScreen();
+    expect(getData().settings.theme).toBe('cobalt');
+  });
+
   test.each(['ff8800', ' #FF8800 '])('saves the hex code "%s"', async (text) => {
     const { getSettings } = await openSettings({ isPro: true });
 

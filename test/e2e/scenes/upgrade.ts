@@ -1,7 +1,4 @@
-import type { Page } from '@playwright/test';
-
 import type { AppData } from '@/domain/appData';
-import type { Localizer } from '@/shared/i18n/localizer';
 
 import { withSettings, type Scene } from './scene';
 import { buildData, buildProject, buildTask } from '../../builders';
@@ -26,10 +23,6 @@ function createPurchaseScene(name: string, outcome: string): Scene {
       await purchaseButton.click();
     },
   };
-}
-
-async function openAccentSheet(page: Page, { t }: Localizer) {
-  await getControl(page, t('upgrade.customAccent')).click();
 }
 
 export const upgradeScenes: Scene[] = [
@@ -80,15 +73,14 @@ export const upgradeScenes: Scene[] = [
     path: '/settings',
     getData: (data) => withSettings(withPro(data), { theme: 'custom', customAccent: '#EA580C' }),
   },
-  { name: 'theme-editor', path: '/settings', getData: withPro, prepare: openAccentSheet },
+  { name: 'theme-editor', path: '/settings/accent', getData: withPro },
   {
     name: 'theme-editor-invalid',
-    path: '/settings',
+    path: '/settings/accent',
     getData: withPro,
-    prepare: async (page, localizer) => {
-      await openAccentSheet(page, localizer);
-      await getControl(page, localizer.t('upgrade.hexCode'), 'textbox').fill('12');
-      await getControl(page, localizer.t('upgrade.applyAccent')).click();
+    prepare: async (page, { t }) => {
+      await getControl(page, t('upgrade.hexCode'), 'textbox').fill('12');
+      await getControl(page, t('upgrade.applyAccent')).click();
     },
   },
   ...['lagoon', 'ember', 'iris', 'berry', 'moss'].map((theme) => ({

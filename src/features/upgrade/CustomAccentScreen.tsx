@@ -1,13 +1,17 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { hexColorSchema } from '@/domain/schemas/fields';
+import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
-import { Sheet } from '@/shared/components/Sheet';
+import { Card } from '@/shared/components/Card';
+import { GroupHeading } from '@/shared/components/GroupHeading';
 import { TextField } from '@/shared/components/TextField';
+import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { StackScreen } from '@/shared/layouts/StackScreen';
+import { goBack } from '@/shared/navigation/goBack';
 import { useActions, useSetting } from '@/shared/store/RuntimeContext';
 
 import { AccentPreview } from './AccentPreview';
@@ -36,7 +40,7 @@ function parseHexCode(text: string): string | null {
   return hexColorSchema.safeParse(hexColor).data ?? null;
 }
 
-export function CustomAccentSheet({ onClose }: { onClose: () => void }) {
+export function CustomAccentScreen() {
   const { t } = useLocalizer();
   const { updateSettings } = useActions();
   const playHaptic = useHaptics();
@@ -45,6 +49,7 @@ export function CustomAccentSheet({ onClose }: { onClose: () => void }) {
   const [hexCode, setHexCode] = useState(savedColor.slice(1));
   const [lastValidColor, setLastValidColor] = useState(savedColor);
   const [hasError, setHasError] = useState(false);
+  const disableDiscardGuard = useDiscardGuard(parseHexCode(hexCode) !== savedColor);
 
   function changeHexCode(text: string): void {
     setHexCode(text);
@@ -59,24 +64,40 @@ export function CustomAccentSheet({ onClose }: { onClose: () => void }) {
       playHaptic('error');
       return;
     }
-    if (updateSettings({ theme: 'custom', customAccent })) playHaptic('confirmation');
-    onClose();
+    if (!updateSettings({ theme: 'custom', customAccent })) return;
+    playHaptic('confirmation');
+    disableDiscardGuard();
+    goBack();
   }
 
   return (
-    <Sheet
+    <StackScreen
       title={t('upgrade.customAccent')}
-      subtitle={t('upgrade.customAccentHint')}
-      onClose={onClose}
+      footer={<Button label={t('upgrade.applyAccent')} onPress={saveAccent} />}
     >
-      <View className="mt-4 flex-row gap-3">
+      <View className="mt-1 flex-row gap-3">
         <AccentPreview customAccent={lastValidColor} colorMode="light" />
         <AccentPreview customAccent={lastValidColor} colorMode="dark" />
       </View>
-      <View
+      <AppText variant="footnote" color="secondary" className="mt-2 px-1">
+        {t('upgrade.customAccentHint')}
+      </AppText>
+      <TextField
+        label={t('upgrade.hexCode')}
+        value={hexCode}
+        error={hasError ? t('upgrade.hexCodeError') : undefined}
+        keyboardType="ascii-capable"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+        selectTextOnFocus
+        onChangeText={changeHexCode}
+      />
+      <GroupHeading title={t('upgrade.suggestedColors')} />
+      <Card
         role="radiogroup"
         aria-label={t('upgrade.suggestedColors')}
-        className="-mx-2 mt-4 flex-row flex-wrap gap-y-1"
+        className="flex-row flex-wrap gap-y-1 px-1 py-3"
       >
         {SUGGESTED_COLORS.map(({ name, color }) => (
           <ColorSwatch
@@ -90,20 +111,7 @@ export function CustomAccentSheet({ onClose }: { onClose: () => void }) {
             }}
           />
         ))}
-      </View>
-      <TextField
-        label={t('upgrade.hexCode')}
-        value={hexCode}
-        error={hasError ? t('upgrade.hexCodeError') : undefined}
-        inputComponent={BottomSheetTextInput}
-        keyboardType="ascii-capable"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-        selectTextOnFocus
-        onChangeText={changeHexCode}
-      />
-      <Button label={t('upgrade.applyAccent')} onPress={saveAccent} className="mt-5" />
-    </Sheet>
+      </Card>
+    </StackScreen>
   );
 }
