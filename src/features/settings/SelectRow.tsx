@@ -2,15 +2,12 @@ import { useState } from 'react';
 
 import { RowGroup } from '@/shared/components/Card';
 import { CheckCircle } from '@/shared/components/CheckCircle';
-import {
-  LIST_ROW_CLASSES,
-  ListRow,
-  RowLabel,
-  type RowLabelProps,
-} from '@/shared/components/ListRow';
+import { LIST_ROW_CLASSES, RowLabel, type RowLabelProps } from '@/shared/components/ListRow';
 import { PressTarget } from '@/shared/components/PressTarget';
 import { Sheet } from '@/shared/components/Sheet';
 import { useHaptics } from '@/shared/hooks/useHaptics';
+
+import { ValueRow } from './ValueRow';
 
 interface RadioRowProps extends RowLabelProps {
   isSelected: boolean;
@@ -57,7 +54,7 @@ export function SelectRow<Value extends string | number>(props: SelectRowProps<V
 
   return (
     <>
-      <ListRow
+      <ValueRow
         {...labelProps}
         value={describeOption(value).label}
         onPress={() => setIsOpen(true)}

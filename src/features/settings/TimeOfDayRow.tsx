@@ -1,6 +1,8 @@
-import { ListRow, type RowLabelProps } from '@/shared/components/ListRow';
+import type { RowLabelProps } from '@/shared/components/ListRow';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useOverlays } from '@/shared/overlays/OverlayContext';
+
+import { ValueRow } from './ValueRow';
 
 interface TimeOfDayRowProps extends RowLabelProps {
   minuteOfDay: number;
@@ -17,5 +19,5 @@ export function TimeOfDayRow({ minuteOfDay, onChange, ...labelProps }: TimeOfDay
     if (pickedMinute !== null) onChange(pickedMinute);
   }
 
-  return <ListRow {...labelProps} value={formatMinuteOfDay(minuteOfDay)} onPress={changeTime} />;
+  return <ValueRow {...labelProps} value={formatMinuteOfDay(minuteOfDay)} onPress={changeTime} />;
 }

@@ -31,8 +31,8 @@ export const backupMessages = defineMessages({
     restoreMessage:
       'The backup replaces every task, session, reward and setting on this device. This cannot be undone. A Pro subscription is not affected.',
     sessionWillStop: 'Your current session will stop without being recorded.',
-    omittedSessions: 'Sessions left out because their task is missing: %{total}',
-    detachedTasks: 'Tasks whose project is missing, restored without one: %{total}',
+    omittedSessions: 'Sessions left out, as their task is gone: %{total}',
+    detachedTasks: 'Tasks that lose a missing project: %{total}',
     restoreConfirm: 'Replace my data',
     succeeded_restore: 'Backup restored',
     succeeded_delete: 'All data deleted',

@@ -105,7 +105,7 @@ export const settingsMessages = defineMessages({
     remindersHint: 'À votre meilleure heure',
     remindersProHint: 'À votre meilleure heure, avec Pro',
     reminderTime: 'Heure du rappel',
-    reminderTimeHint: 'Le temps que Ringlow apprenne vos habitudes',
+    reminderTimeHint: 'Tant que votre rythme est inconnu',
     appearanceSection: 'Apparence',
     colorMode: 'Mode sombre',
     colorMode_system: 'Système',
