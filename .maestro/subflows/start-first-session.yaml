@@ -6,7 +6,7 @@ appId: app.ringlow
       notifications: allow
 - assertVisible: Add your first task
 - tapOn: Add task
-- tapOn: Title
+- tapOn: What needs your focus.*
 - inputText: Draft report
 - tapOn: Save
 - tapOn: Start
