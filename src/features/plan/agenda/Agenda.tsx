@@ -63,7 +63,7 @@ export function Agenda({ page }: { page: CalendarPage }) {
     return (
       <View key={date ?? 'overdue'}>
         <GroupHeading title={title} action={index === 0 ? planAction : undefined} />
-        <RowGroup>
+        <RowGroup className="overflow-hidden">
           {rows.length > 0
             ? rows.map((session) => <AgendaRow key={session.id} session={session} />)
             : emptyRow}

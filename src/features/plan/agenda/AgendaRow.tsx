@@ -37,7 +37,7 @@ export function AgendaRow({ session }: { session: PlannedSession }) {
   const hint = [t(`common.energy_${task.energy}`), t('common.minutes', { count: focusMin })];
 
   return (
-    <View className={clsx('flex-row', isDragged ? 'opacity-40' : 'opacity-100')}>
+    <View className={clsx('flex-row', isDragged ? 'bg-background' : 'bg-card')}>
       <DragSource session={session} kind="row" className="flex-1" onDrop={moveToTarget}>
         <PressTarget
           aria-label={task.title}

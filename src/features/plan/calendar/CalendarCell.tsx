@@ -83,34 +83,34 @@ export function CalendarCell(props: CalendarCellProps) {
   const isUnavailable = useCalendarState(({ drag }) => drag !== null && tense === 'past');
   const total = t('common.minutes', { count: sumPlannedMinutes(sessions) });
   return (
-    <PressTarget
-      role="radio"
-      aria-label={joinDetails([name, sessions.length > 0 && t('plan.plannedTotal', { total })])}
-      aria-checked={isSelected}
-      accessibilityHint={hint}
-      testID={`calendar-cell-${cellKey}`}
-      onPress={() => {
-        playHaptic('selection');
-        onSelect(cellKey);
-      }}
-      className={clsx('flex-1 rounded-control', isSelected ? 'bg-tint' : 'bg-transparent')}
-    >
-      <View
+    <View className="flex-1">
+      <PressTarget
+        role="radio"
+        aria-label={joinDetails([name, sessions.length > 0 && t('plan.plannedTotal', { total })])}
+        aria-checked={isSelected}
+        accessibilityHint={hint}
+        disabled={isUnavailable}
+        testID={`calendar-cell-${cellKey}`}
+        onPress={() => {
+          playHaptic('selection');
+          onSelect(cellKey);
+        }}
         className={clsx(
-          'flex-1 items-center justify-center',
-          isUnavailable ? 'opacity-40' : 'opacity-100',
+          'flex-1 items-center justify-center rounded-control',
+          isSelected ? 'bg-tint' : 'bg-transparent',
         )}
       >
         {children}
-      </View>
+      </PressTarget>
       {isDropTarget && (
         <View
+          pointerEvents="none"
           className={clsx(
             'absolute inset-0 rounded-control border-2 border-dashed',
             isUnavailable ? 'border-danger' : 'border-accent',
           )}
         />
       )}
-    </PressTarget>
+    </View>
   );
 }

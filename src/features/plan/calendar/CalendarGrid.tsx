@@ -14,7 +14,7 @@ import { DateCell } from './DateCell';
 import { MonthCell } from './MonthCell';
 
 /** Hit-testing divides the grid evenly, so all rows of a view have one height. */
-const ROW_HEIGHTS = { week: 176, month: 52, year: 96 };
+const ROW_HEIGHTS = { week: 176, month: 52, year: 98 };
 /** A bar is full at this total, or at the week's busiest day if that is longer. */
 const MIN_BAR_SCALE_MINUTES = 120;
 

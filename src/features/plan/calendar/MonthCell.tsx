@@ -40,8 +40,8 @@ function MonthDots({ month, plannedDates }: { month: MonthKey; plannedDates: Set
   }
 
   return (
-    <View aria-hidden className="mt-0.5">
-      <Svg width={7 * DOT_PITCH} height={6 * DOT_PITCH}>
+    <View aria-hidden className="my-0.5">
+      <Svg width={7 * DOT_PITCH} height={weeks.length * DOT_PITCH}>
         <Path d={createDotsPath(false, 1.75)} fill={secondary} fillOpacity={0.3} />
         {plannedDates.size > 0 && <Path d={createDotsPath(true, 3.25)} fill={accent} />}
       </Svg>
@@ -67,14 +67,16 @@ export function MonthCell({ month, isSelected }: { month: MonthKey; isSelected: 
       isSelected={isSelected}
       onSelect={calendar.selectMonth}
     >
-      <CellText variant="footnote" weight="semibold" color={TENSE_COLORS[tense]}>
-        {formatDate(firstDate, 'monthShort')}
-      </CellText>
-      <MonthDots
-        month={month}
-        plannedDates={new Set(sessions.map((session) => session.scheduledFor))}
-      />
-      <CellDuration minutes={sumPlannedMinutes(sessions)} />
+      <View className="flex-1 items-center pt-1.5">
+        <CellText variant="footnote" weight="semibold" color={TENSE_COLORS[tense]}>
+          {formatDate(firstDate, 'monthShort')}
+        </CellText>
+        <MonthDots
+          month={month}
+          plannedDates={new Set(sessions.map((session) => session.scheduledFor))}
+        />
+        <CellDuration minutes={sumPlannedMinutes(sessions)} />
+      </View>
     </CalendarCell>
   );
 }

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -24,16 +25,22 @@ export function DragPreview({ drag }: { drag: SessionDrag }) {
   const { session, pointer, previewOrigin, frameWidth, target } = drag;
   const task = useTask(session.taskId);
   const isRefused = useAppState(({ today }) => target !== null && isPastTarget(target, today));
+  const [height, setHeight] = useState(0);
   const color = isRefused ? 'inverse' : 'white';
   const maxTranslateX = (frameWidth - PREVIEW_WIDTH) / 2 - SCREEN_MARGIN;
 
   // The preview is laid out centred, since a phone swaps `left` and `right` in Arabic.
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: clamp(pointer.get().x - previewOrigin.x, -maxTranslateX, maxTranslateX) },
-      { translateY: pointer.get().y - previewOrigin.y - FINGER_GAP },
-    ],
-  }));
+  const positionStyle = useAnimatedStyle(() => {
+    const x = pointer.get().x - previewOrigin.x;
+    const y = pointer.get().y - previewOrigin.y;
+    const fitsAboveFinger = y >= FINGER_GAP + height;
+    return {
+      transform: [
+        { translateX: clamp(x, -maxTranslateX, maxTranslateX) },
+        { translateY: fitsAboveFinger ? y - FINGER_GAP : y + FINGER_GAP + height },
+      ],
+    };
+  });
 
   function describeTarget({ kind, key }: DropTarget): string {
     if (isRefused) return t('plan.dragPast');
@@ -47,6 +54,7 @@ export function DragPreview({ drag }: { drag: SessionDrag }) {
       <Animated.View style={[{ width: PREVIEW_WIDTH }, positionStyle]}>
         <View
           testID="drag-preview"
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
           className={clsx(
             'flex-row items-center gap-3 rounded-card px-4 py-2',
             isRefused ? 'bg-danger' : 'bg-fill',

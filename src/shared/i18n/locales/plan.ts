@@ -146,7 +146,7 @@ export const planMessages = defineMessages({
     plannedTotal: 'الوقت المخطط: %{total}',
     cellMinutes: '%{minutes} د',
     cellHours: '%{hours} س',
-    cellHoursMinutes: '%{hours}:%{minutes} س',
+    cellHoursMinutes: '%{hours}:%{minutes}',
     openMonthHint: 'يعرض أيام هذا الشهر',
     nothingPlanned: 'لا جلسات مخططة',
     emptyHint: 'خصّص وقتًا لإحدى مهامك.',
