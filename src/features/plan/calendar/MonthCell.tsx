@@ -19,6 +19,8 @@ import { usePlanControllers } from '../PlanContext';
 import { CalendarCell, CellDuration, CellText, getTense, TENSE_COLORS } from './CalendarCell';
 
 const DOT_PITCH = 8;
+/** Aligns the total of a four-week February with those of its neighbours. */
+const MIN_DOT_ROW_COUNT = 5;
 
 /** One dot for each day of `month`. Two paths render far faster than a view for each day. */
 function MonthDots({ month, plannedDates }: { month: MonthKey; plannedDates: Set<DateKey> }) {
@@ -41,7 +43,7 @@ function MonthDots({ month, plannedDates }: { month: MonthKey; plannedDates: Set
 
   return (
     <View aria-hidden className="my-0.5">
-      <Svg width={7 * DOT_PITCH} height={weeks.length * DOT_PITCH}>
+      <Svg width={7 * DOT_PITCH} height={Math.max(weeks.length, MIN_DOT_ROW_COUNT) * DOT_PITCH}>
         <Path d={createDotsPath(false, 1.75)} fill={secondary} fillOpacity={0.3} />
         {plannedDates.size > 0 && <Path d={createDotsPath(true, 3.25)} fill={accent} />}
       </Svg>

@@ -14,7 +14,7 @@ import type { Runtime } from '@/shared/store/runtime';
 import type { CalendarStore, SessionDrag } from '../calendarStore';
 
 /** How long the finger must stay on a paging button or a month before the page changes. */
-export const HOVER_DELAY_MS = 700;
+const HOVER_DELAY_MS = 700;
 /** A drag has no target until it has moved this far, since the calendar can scroll under it. */
 const MIN_DRAG_DISTANCE = 10;
 
