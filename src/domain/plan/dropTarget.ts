@@ -7,7 +7,7 @@ export interface Point {
   y: number;
 }
 
-export interface Rect extends Point {
+export interface LayoutRect extends Point {
   width: number;
   height: number;
 }
@@ -18,9 +18,9 @@ export interface CalendarLayout {
   firstWeekday: number;
   isRtl: boolean;
   /** Divided evenly into the rows and columns of `listPageCells`. */
-  grid: Rect;
-  previousButton: Rect;
-  nextButton: Rect;
+  grid: LayoutRect;
+  previousButton: LayoutRect;
+  nextButton: LayoutRect;
 }
 
 export type DropTarget =
@@ -28,7 +28,7 @@ export type DropTarget =
   | { kind: 'month'; key: MonthKey }
   | { kind: 'pageStep'; key: PageStep };
 
-function containsPoint({ x, y, width, height }: Rect, point: Point): boolean {
+function containsPoint({ x, y, width, height }: LayoutRect, point: Point): boolean {
   return point.x >= x && point.x < x + width && point.y >= y && point.y < y + height;
 }
 

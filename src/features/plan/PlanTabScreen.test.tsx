@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { toLocalTime } from '@/domain/dateKey';
-import type { Point, Rect } from '@/domain/plan/dropTarget';
+import type { Point, LayoutRect } from '@/domain/plan/dropTarget';
 import { DAY_MS } from '@/domain/time';
 
 import {
@@ -25,7 +25,7 @@ import {
 
 // Jest has no layout. January 2027 is 7 columns and 5 rows of 50.
 const FRAME_RECT = { x: 0, y: 60, width: 390, height: 780 };
-const VIEW_RECTS: Record<string, Rect> = {
+const VIEW_RECTS: Record<string, LayoutRect> = {
   'calendar-previous': { x: 280, y: 130, width: 44, height: 44 },
   'calendar-next': { x: 324, y: 130, width: 44, height: 44 },
   'calendar-grid': { x: 20, y: 200, width: 350, height: 250 },
