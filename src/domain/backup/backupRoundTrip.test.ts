@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { decodeBackup } from './decodeBackup';
 import { encodeBackup } from './encodeBackup';
-import { createRestorePlan } from './restorePlan';
+import { createPendingRestore } from './pendingRestore';
 import {
   buildActiveSession,
   buildData,
@@ -22,7 +22,7 @@ import { IDLE_TIMER } from '../schemas/timer';
 
 async function backUpAndRestore(data: AppData, currentSettings = buildData().settings) {
   const backup = await decodeBackup(await encodeBackup(data, NOW_MS));
-  return createRestorePlan(backup, currentSettings).data;
+  return createPendingRestore(backup, currentSettings).data;
 }
 
 const textArbitrary = fc.oneof(

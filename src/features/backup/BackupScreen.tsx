@@ -5,7 +5,7 @@ import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { RestorePlan } from '@/domain/backup/restorePlan';
+import type { PendingRestore } from '@/domain/backup/pendingRestore';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { RowGroup } from '@/shared/components/Card';
@@ -30,7 +30,7 @@ export function BackupScreen() {
   const { status, trackProgress } = useProgressTracker();
   const { exportBackup, exportSessions } = useFileExport(trackProgress);
   const pickBackup = useBackupPicker(trackProgress);
-  const [restorePlan, setRestorePlan] = useState<RestorePlan | null>(null);
+  const [pendingRestore, setPendingRestore] = useState<PendingRestore | null>(null);
   const hasSessions = totals.sessions !== 0;
 
   /** Returns a press handler that does nothing while another operation runs. */
@@ -67,7 +67,7 @@ export function BackupScreen() {
           icon={ArchiveRestore}
           label={t('backup.restore')}
           hint={t('backup.restoreHint')}
-          onPress={ignoreWhileBusy(async () => setRestorePlan(await pickBackup()))}
+          onPress={ignoreWhileBusy(async () => setPendingRestore(await pickBackup()))}
         />
         <ListRow
           icon={Table}
@@ -78,7 +78,9 @@ export function BackupScreen() {
       </RowGroup>
       <GroupHeading title={t('backup.onDevice')} />
       <TotalsTable columns={[{ title: t('backup.onDevice'), totals }]} />
-      {restorePlan && <RestoreSheet plan={restorePlan} onClose={() => setRestorePlan(null)} />}
+      {pendingRestore && (
+        <RestoreSheet restore={pendingRestore} onClose={() => setPendingRestore(null)} />
+      )}
     </StackScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { calculateDataTotals } from '@/domain/backup/dataTotals';
-import type { RestorePlan } from '@/domain/backup/restorePlan';
+import type { PendingRestore } from '@/domain/backup/pendingRestore';
 import { getDateKey } from '@/domain/dateKey';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
@@ -15,13 +15,13 @@ import { useDataTotals } from './useDataTotals';
 import { WarningList } from './WarningList';
 
 interface RestoreSheetProps {
-  plan: RestorePlan;
+  restore: PendingRestore;
   onClose: () => void;
 }
 
 /** Compares a valid backup with this device, and replaces the data on confirmation. */
-export function RestoreSheet({ plan, onClose }: RestoreSheetProps) {
-  const { exportedAtMs, data, omittedSessionCount, detachedTaskCount } = plan;
+export function RestoreSheet({ restore, onClose }: RestoreSheetProps) {
+  const { exportedAtMs, data, omittedSessionCount, detachedTaskCount } = restore;
   const { t, formatDate, formatTime } = useLocalizer();
   const { replaceData } = useActions();
   const { isReplacing, runReplacement } = useDataReplacement('restore');

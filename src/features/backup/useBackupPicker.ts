@@ -1,7 +1,7 @@
 import { BackupError } from '@/domain/backup/backupError';
 import { MAX_BACKUP_MEGABYTES } from '@/domain/backup/backupFormat';
 import { decodeBackup } from '@/domain/backup/decodeBackup';
-import { createRestorePlan, type RestorePlan } from '@/domain/backup/restorePlan';
+import { createPendingRestore, type PendingRestore } from '@/domain/backup/pendingRestore';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useRuntime } from '@/shared/store/RuntimeContext';
 
@@ -11,12 +11,14 @@ import type { TrackProgress } from './useProgressTracker';
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** Returns a function that picks and validates a file. It resolves to null unless it is valid. */
-export function useBackupPicker(trackProgress: TrackProgress): () => Promise<RestorePlan | null> {
+export function useBackupPicker(
+  trackProgress: TrackProgress,
+): () => Promise<PendingRestore | null> {
   const { store, services } = useRuntime();
   const { t } = useLocalizer();
   const showFailure = useFailureDialog();
 
-  async function readPickedFile(): Promise<RestorePlan | null> {
+  async function readPickedFile(): Promise<PendingRestore | null> {
     const file = await services.pickFile();
     if (!file) return null;
     if (file.sizeBytes > MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE) {
@@ -24,7 +26,7 @@ export function useBackupPicker(trackProgress: TrackProgress): () => Promise<Res
     }
     return trackProgress(t('backup.checking'), async (onProgress) => {
       const backup = await decodeBackup(await file.readText(), onProgress);
-      return createRestorePlan(backup, store.getState().data.settings);
+      return createPendingRestore(backup, store.getState().data.settings);
     });
   }
 

@@ -5,7 +5,7 @@ import type { Settings } from '../schemas/settings';
 import { IDLE_TIMER } from '../schemas/timer';
 import { createTaskBuckets } from '../tasks/taskBuckets';
 
-export interface RestorePlan {
+export interface PendingRestore {
   exportedAtMs: number;
   /** The data after the restore. */
   data: AppData;
@@ -20,7 +20,7 @@ export interface RestorePlan {
  * Dangling references are repaired, not refused: storage skips damaged records, so a genuine
  * backup can contain them.
  */
-export function createRestorePlan(backup: Backup, currentSettings: Settings): RestorePlan {
+export function createPendingRestore(backup: Backup, currentSettings: Settings): PendingRestore {
   const projectIds = new Set(backup.projects.map(({ id }) => id));
   const tasks = backup.tasks.map((task) =>
     task.projectId === null || projectIds.has(task.projectId) ? task : { ...task, projectId: null },
