@@ -9,6 +9,10 @@ export async function settleApp(durationMs = 100) {
   await act(() => flushAsyncWork(durationMs));
 }
 
+function isLoadingHistory({ loadStatus, historyStatus }) {
+  return loadStatus === 'ready' && historyStatus === 'loading';
+}
+
 /** Renders the whole app, with its real routes, at `path`. */
 export async function launchApp({
   path = '/',
@@ -19,7 +23,8 @@ export async function launchApp({
     initialUrl: path,
     wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
   });
-  await settleApp();
+  do await settleApp();
+  while (isLoadingHistory(runtime.store.getState()));
 
   return {
     ...runtime,

@@ -36,7 +36,7 @@ export const taskSchema = z.object({
   completedAtMs: z.nullable(timestampSchema),
   /** True once the task has counted as finished for rewards. Reopening does not clear it. */
   isRewarded: z.boolean(),
-  /** Creation order, independent of the device clock. */
+  /** Orders the tasks that have the same `createdAtMs`. */
   sortKey: countSchema,
   /** The array index is the subtask's position. */
   subtasks: z.array(subtaskSchema).check(z.maxLength(SUBTASK_MAX_COUNT)),

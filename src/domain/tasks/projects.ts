@@ -26,7 +26,7 @@ export function applyProjectDraft(
   return { ...data, projects: upsertById(data.projects, { ...draft, createdAtMs }) };
 }
 
-/** Removes a project. With `deleteTasks`, `data` must hold the whole history. */
+/** Removes a project. `data` must hold the whole history. */
 export function purgeProject(data: AppData, projectId: string, policy: MemberTaskPolicy): AppData {
   const memberTasks = listProjectTasks(data.taskBuckets, projectId);
   const projects = removeWhere(data.projects, ({ id }) => id === projectId);

@@ -1,5 +1,5 @@
 import type { AppData, RuleContext } from '../appData';
-import { findTask, listTasks, putTask } from './taskBuckets';
+import { findTask, listOpenTasks, putTask } from './taskBuckets';
 import type { Subtask, Task } from '../schemas/task';
 
 /** The validated output of the Task Editor. An unknown `id` creates a task. */
@@ -13,7 +13,7 @@ export interface TaskDraft extends Pick<
 export const TASK_DEFAULTS = { energy: 'medium', estimateMin: 25, difficulty: 3 } as const;
 
 function createInitialTaskFields(data: AppData, nowMs: number) {
-  const maxSortKey = listTasks(data.taskBuckets).reduce(
+  const maxSortKey = listOpenTasks(data.taskBuckets).reduce(
     (max, task) => Math.max(max, task.sortKey),
     0,
   );

@@ -23,7 +23,10 @@ function openTaskEditor(): void {
 }
 
 export function useIsNewUser(): boolean {
-  return useAppState(({ data }) => data.progress.xp === 0 && !hasTasks(data.taskBuckets));
+  return useAppState(
+    ({ data, historyStatus }) =>
+      historyStatus === 'ready' && data.progress.xp === 0 && !hasTasks(data.taskBuckets),
+  );
 }
 
 /** Everything above the lists of Today. */

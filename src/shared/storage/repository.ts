@@ -1,16 +1,25 @@
 import type { AppData } from '@/domain/appData';
 import type { MonthKey } from '@/domain/dateKey';
-import type { SessionsByMonth } from '@/domain/history/sessionsByMonth';
+import { findTask, getClosedBucketIndex } from '@/domain/tasks/taskBuckets';
+import { getTimerTaskId } from '@/domain/timer/timerPhase';
 
 import { readValues, type KeyValueStorage, type StorageValues } from './keyValueStorage';
 import { createShardDecoder } from './shardDecoder';
-import { CORE_KEYS, decodeData, decodeMonths, encodeShard, listChangedShards } from './shards';
+import {
+  CORE_KEYS,
+  decodeCoreData,
+  decodeHistoryShard,
+  encodeShard,
+  listChangedShards,
+  type HistoryShard,
+} from './shards';
 import {
   DAMAGED_PREFIX,
+  getBucketKey,
   getDamagedKey,
-  getSessionsKey,
+  getMonthOfKey,
   hasNewerFormat,
-  listStoredMonths,
+  isHistoryKey,
 } from './storageKeys';
 import { recoverTransaction, writeTransaction } from './transaction';
 
@@ -22,9 +31,9 @@ export class NewerFormatError extends Error {
 
 /** Reads and writes `AppData` as shards. The caller runs one operation at a time. */
 export class Repository {
-  /** The data that the storage holds, without `unloadedMonths`. */
+  /** The data that the storage holds, without the values of `unloadedKeys`. */
   private savedData: AppData | null = null;
-  private unloadedMonths = new Set<MonthKey>();
+  private unloadedKeys = new Set<string>();
   /** The raw text of the keys that failed validation and have not been rewritten yet. */
   private damagedValues = new Map<string, string>();
   /** The keys of failed writes. Their stored values are unknown until a write succeeds. */
@@ -35,40 +44,47 @@ export class Repository {
     private readonly createId: () => string,
   ) {}
 
-  /** Loads everything except the months before `firstMonth`. */
+  /** Loads the core data, the sessions from `firstMonth` on, and the task of the timer. */
   async open(defaults: AppData, firstMonth: MonthKey): Promise<AppData> {
     const keys = await this.storage.getAllKeys();
     if (hasNewerFormat(keys)) throw new NewerFormatError();
-    const storedMonths = listStoredMonths(await recoverTransaction(this.storage, keys));
-    const recentMonths = storedMonths.filter((month) => month >= firstMonth);
-    const decoder = await this.createDecoder([...CORE_KEYS, ...recentMonths.map(getSessionsKey)]);
-    this.unloadedMonths = new Set(storedMonths.filter((month) => month < firstMonth));
-    this.savedData = decodeData(decoder, recentMonths, defaults);
-    return this.savedData;
+    const historyKeys = (await recoverTransaction(this.storage, keys)).filter(isHistoryKey);
+    const data = decodeCoreData(await this.createDecoder(CORE_KEYS), defaults);
+    this.savedData = data;
+    this.unloadedKeys = new Set(historyKeys);
+
+    const launchKeys = historyKeys.filter((key) => (getMonthOfKey(key) ?? '') >= firstMonth);
+    const timerTaskId = getTimerTaskId(data.timer);
+    if (timerTaskId !== null && !findTask(data.taskBuckets, timerTaskId)) {
+      launchKeys.push(getBucketKey(getClosedBucketIndex(timerTaskId)));
+    }
+    return this.mergeShards(data, await this.readShards(launchKeys));
   }
 
-  /** Returns the stored months that are not loaded, newest first. */
-  listUnloadedMonths(): MonthKey[] {
-    return [...this.unloadedMonths].sort().reverse();
+  listUnloadedKeys(): string[] {
+    return [...this.unloadedKeys];
   }
 
-  /** Returns the unloaded months that `data` has sessions in. Load them before saving `data`. */
-  listConflictingMonths(data: AppData): MonthKey[] {
-    if (data.sessionsByMonth === this.savedData?.sessionsByMonth) return [];
-    return [...this.unloadedMonths].filter((month) => month in data.sessionsByMonth);
+  /** Returns the unloaded keys that a save of `data` would overwrite. Merge them first. */
+  listConflictingKeys(data: AppData): string[] {
+    const changedKeys = listChangedShards(this.savedData, data).keys();
+    return [...changedKeys].filter((key) => this.unloadedKeys.has(key));
   }
 
-  /** Loads those of `months` that are not loaded yet. */
-  async loadMonths(months: MonthKey[]): Promise<SessionsByMonth> {
-    const missingMonths = months.filter((month) => this.unloadedMonths.has(month));
-    const decoder = await this.createDecoder(missingMonths.map(getSessionsKey));
-    const loadedMonths = decodeMonths(decoder, missingMonths);
-    for (const month of missingMonths) this.unloadedMonths.delete(month);
-    this.savedData &&= {
-      ...this.savedData,
-      sessionsByMonth: { ...this.savedData.sessionsByMonth, ...loadedMonths },
-    };
-    return loadedMonths;
+  async readShards(historyKeys: string[]): Promise<HistoryShard[]> {
+    const decoder = await this.createDecoder(historyKeys);
+    return historyKeys.map((key) => decodeHistoryShard(decoder, key));
+  }
+
+  /** Returns `data` with those of `shards` that are not loaded yet, and marks them as loaded. */
+  mergeShards(data: AppData, shards: HistoryShard[]): AppData {
+    let mergedData = data;
+    for (const { key, mergeInto } of shards) {
+      if (!this.unloadedKeys.delete(key)) continue;
+      this.savedData &&= mergeInto(this.savedData);
+      mergedData = mergeInto(mergedData);
+    }
+    return mergedData;
   }
 
   hasDamagedValues(): boolean {
@@ -86,15 +102,16 @@ export class Repository {
     await this.commit(data, this.collectChanges(data, keys));
   }
 
-  /** Atomically replaces everything with `data`, unloaded months and damaged values included. */
+  /** Atomically replaces everything with `data`, unloaded history and damaged values included. */
   async replace(data: AppData): Promise<void> {
     const keys = await recoverTransaction(this.storage, await this.storage.getAllKeys());
     const changes: StorageValues = new Map();
-    for (const month of listStoredMonths(keys)) changes.set(getSessionsKey(month), null);
-    for (const key of keys) if (key.startsWith(DAMAGED_PREFIX)) changes.set(key, null);
+    for (const key of keys) {
+      if (isHistoryKey(key) || key.startsWith(DAMAGED_PREFIX)) changes.set(key, null);
+    }
     for (const [key, shard] of listChangedShards(null, data)) changes.set(key, encodeShard(shard));
     await this.commit(data, changes);
-    this.unloadedMonths.clear();
+    this.unloadedKeys.clear();
   }
 
   private async createDecoder(keys: string[]) {

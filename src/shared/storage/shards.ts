@@ -1,31 +1,58 @@
 import type { AppData } from '@/domain/appData';
-import type { MonthKey } from '@/domain/dateKey';
-import type { SessionsByMonth } from '@/domain/history/sessionsByMonth';
+import { upsertById } from '@/domain/collections';
 import { progressSchema } from '@/domain/schemas/progress';
 import { projectSchema } from '@/domain/schemas/project';
 import { plannedSessionSchema, sessionSchema } from '@/domain/schemas/session';
 import { settingsSchema } from '@/domain/schemas/settings';
 import { taskSchema } from '@/domain/schemas/task';
 import { timerSchema } from '@/domain/schemas/timer';
-import { TASK_BUCKET_COUNT } from '@/domain/tasks/taskBuckets';
+import { OPEN_BUCKET_COUNT, TASK_BUCKET_COUNT } from '@/domain/tasks/taskBuckets';
 
 import type { ShardDecoder } from './shardDecoder';
-import { getBucketKey, getSessionsKey, getShardKey } from './storageKeys';
+import { getBucketKey, getMonthOfKey, getSessionsKey, getShardKey } from './storageKeys';
 
 const SHARD_NAMES = ['settings', 'progress', 'timer', 'projects', 'plannedSessions'] as const;
 const BUCKET_KEYS = Array.from({ length: TASK_BUCKET_COUNT }, (_, index) => getBucketKey(index));
 
-/** The keys of everything except the session history. */
-export const CORE_KEYS = [...SHARD_NAMES.map(getShardKey), ...BUCKET_KEYS];
+/** The keys of everything except the history. */
+export const CORE_KEYS = [
+  ...SHARD_NAMES.map(getShardKey),
+  ...BUCKET_KEYS.slice(0, OPEN_BUCKET_COUNT),
+];
 
-export function decodeMonths(decoder: ShardDecoder, months: MonthKey[]): SessionsByMonth {
-  return Object.fromEntries(
-    months.map((month) => [month, decoder.decodeList(getSessionsKey(month), sessionSchema)]),
-  );
+/** The decoded value of one history key. */
+export interface HistoryShard {
+  key: string;
+  /** Adds the shard's records to `data`, and keeps those that `data` has gained under `key`. */
+  mergeInto: (data: AppData) => AppData;
 }
 
-/** Decodes `CORE_KEYS` and `months`. An absent or invalid record takes its value in `defaults`. */
-export function decodeData(decoder: ShardDecoder, months: MonthKey[], defaults: AppData): AppData {
+export function decodeHistoryShard({ decodeList }: ShardDecoder, key: string): HistoryShard {
+  const month = getMonthOfKey(key);
+  if (month !== null) {
+    const storedSessions = decodeList(key, sessionSchema);
+    return {
+      key,
+      mergeInto(data) {
+        const sessions = (data.sessionsByMonth[month] ?? []).reduce(upsertById, storedSessions);
+        return { ...data, sessionsByMonth: { ...data.sessionsByMonth, [month]: sessions } };
+      },
+    };
+  }
+  const storedTasks = decodeList(key, taskSchema);
+  return {
+    key,
+    mergeInto: (data) => ({
+      ...data,
+      taskBuckets: data.taskBuckets.map((bucket, index) =>
+        BUCKET_KEYS[index] === key ? bucket.reduce(upsertById, storedTasks) : bucket,
+      ),
+    }),
+  };
+}
+
+/** Decodes `CORE_KEYS`. An absent or invalid record takes its value in `defaults`. */
+export function decodeCoreData(decoder: ShardDecoder, defaults: AppData): AppData {
   const { decodeRecord, decodeList } = decoder;
   return {
     settings: decodeRecord(getShardKey('settings'), settingsSchema, defaults.settings),
@@ -34,7 +61,7 @@ export function decodeData(decoder: ShardDecoder, months: MonthKey[], defaults: 
     projects: decodeList(getShardKey('projects'), projectSchema),
     plannedSessions: decodeList(getShardKey('plannedSessions'), plannedSessionSchema),
     taskBuckets: BUCKET_KEYS.map((key) => decodeList(key, taskSchema)),
-    sessionsByMonth: decodeMonths(decoder, months),
+    sessionsByMonth: {},
   };
 }
 

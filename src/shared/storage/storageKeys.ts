@@ -1,8 +1,11 @@
 import type { MonthKey } from '@/domain/dateKey';
+import { OPEN_BUCKET_COUNT } from '@/domain/tasks/taskBuckets';
 
 const STORAGE_FORMAT_VERSION = 1;
 const PREFIX = `ringlow/v${STORAGE_FORMAT_VERSION}/`;
 
+const OPEN_TASKS_PREFIX = `${PREFIX}openTasks/`;
+const CLOSED_TASKS_PREFIX = `${PREFIX}closedTasks/`;
 const SESSIONS_PREFIX = `${PREFIX}sessions/`;
 export const STAGED_PREFIX = `${PREFIX}staged/`;
 export const DAMAGED_PREFIX = `${PREFIX}damaged/`;
@@ -13,7 +16,8 @@ export function getShardKey(name: string): string {
 }
 
 export function getBucketKey(bucketIndex: number): string {
-  return `${PREFIX}tasks/${bucketIndex}`;
+  const prefix = bucketIndex < OPEN_BUCKET_COUNT ? OPEN_TASKS_PREFIX : CLOSED_TASKS_PREFIX;
+  return prefix + (bucketIndex % OPEN_BUCKET_COUNT);
 }
 
 export function getSessionsKey(month: MonthKey): string {
@@ -28,10 +32,14 @@ export function getDamagedKey(key: string, copyId: string): string {
   return `${DAMAGED_PREFIX}${key.slice(PREFIX.length)}/${copyId}`;
 }
 
-export function listStoredMonths(keys: readonly string[]): MonthKey[] {
-  return keys
-    .filter((key) => key.startsWith(SESSIONS_PREFIX))
-    .map((key) => key.slice(SESSIONS_PREFIX.length));
+/** Returns the month of a sessions key, or null for any other key. */
+export function getMonthOfKey(key: string): MonthKey | null {
+  return key.startsWith(SESSIONS_PREFIX) ? key.slice(SESSIONS_PREFIX.length) : null;
+}
+
+/** History is the data that grows without bound: ended sessions and closed tasks. */
+export function isHistoryKey(key: string): boolean {
+  return key.startsWith(SESSIONS_PREFIX) || key.startsWith(CLOSED_TASKS_PREFIX);
 }
 
 export function hasNewerFormat(keys: readonly string[]): boolean {

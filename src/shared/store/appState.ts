@@ -8,7 +8,7 @@ import type { TimerPhase } from '@/domain/timer/timerPhase';
 export interface AppState {
   /** Until it is `ready`, `data` holds defaults and actions do nothing. */
   loadStatus: 'loading' | 'ready' | 'failed' | 'newerFormat';
-  /** Until it is `ready`, `data.sessionsByMonth` lacks the months before the previous one. */
+  /** Until it is `ready`, `data` lacks closed tasks and the sessions before the previous month. */
   historyStatus: 'loading' | 'ready' | 'failed';
   /** True from a failed write until a retry succeeds. */
   hasUnsavedChanges: boolean;

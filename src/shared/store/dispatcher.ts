@@ -44,7 +44,7 @@ export function createDispatcher(
     return nextData !== currentData;
   }
 
-  /** Dispatches a rule that needs every month. Resolves to false if the history cannot be read. */
+  /** Dispatches a rule that needs the whole history. Resolves to false if the history cannot be read. */
   async function dispatchWithHistory(rule: Rule): Promise<boolean> {
     return (await persistence.loadHistory()) && dispatch(rule);
   }

@@ -1,8 +1,9 @@
 import { toLocalTime } from '@/domain/dateKey';
-import { getBucketIndex, listTasks } from '@/domain/tasks/taskBuckets';
+import { getOpenBucketIndex, listTasks } from '@/domain/tasks/taskBuckets';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import {
+  buildActiveSession,
   buildData,
   buildProject,
   buildSession,
@@ -13,7 +14,7 @@ import { FakeStorage } from '../../../test/fakes/storage';
 import { flushAsyncWork, launchRuntime } from '../../../test/launchRuntime';
 
 const task = buildTask({ id: 'task' });
-const TASK_KEY = `ringlow/v1/tasks/${getBucketIndex('task')}`;
+const TASK_KEY = `ringlow/v1/openTasks/${getOpenBucketIndex('task')}`;
 const PROJECTS_KEY = 'ringlow/v1/projects';
 
 function createStorage(fields = {}) {
@@ -31,6 +32,8 @@ async function renameTask(app, title: string) {
 
 async function readTitles(storage: FakeStorage) {
   const app = await launchOn(new FakeStorage(new Map(storage.values)));
+  void app.actions.loadHistory();
+  await flushAsyncWork(SECOND_MS);
   return listTasks(app.getData().taskBuckets).map(({ title }) => title);
 }
 
@@ -54,6 +57,32 @@ describe('sharding', () => {
     const app = await launchOn(createStorage({ sessions }));
 
     expect(Object.keys(app.getData().sessionsByMonth)).toEqual(['2026-12', '2027-01']);
+  });
+
+  test('launch reads no closed task', async () => {
+    const app = await launchOn(createStorage({ tasks: [task, buildTask({ status: 'done' })] }));
+
+    expect(listTasks(app.getData().taskBuckets)).toEqual([task]);
+  });
+
+  test('launch reads the closed task of the active session', async () => {
+    const doneTask = { ...task, status: 'done' };
+    const timer = { session: buildActiveSession() };
+
+    const app = await launchOn(createStorage({ tasks: [doneTask], timer }));
+
+    expect(listTasks(app.getData().taskBuckets)).toEqual([doneTask]);
+  });
+
+  test('a task closed before the history is loaded keeps the stored closed tasks', async () => {
+    const doneTasks = Array.from({ length: 500 }, () => buildTask({ status: 'done' }));
+    const storage = createStorage({ tasks: [task, ...doneTasks] });
+    const app = await launchOn(storage);
+
+    app.actions.setTaskStatus('task', 'done');
+    await flushAsyncWork();
+
+    expect(await readTitles(storage)).toHaveLength(501);
   });
 
   test('loading the history writes nothing', async () => {

@@ -1,8 +1,8 @@
 import type { AppData } from '@/domain/appData';
-import { upsertById } from '@/domain/collections';
-import { shiftMonth, toMonthKey, type MonthKey } from '@/domain/dateKey';
+import { shiftMonth, toMonthKey } from '@/domain/dateKey';
 import { SECOND_MS } from '@/domain/time';
 import { NewerFormatError, type Repository } from '@/shared/storage/repository';
+import type { HistoryShard } from '@/shared/storage/shards';
 
 import type { AppStore } from './appState';
 
@@ -24,16 +24,21 @@ export function createPersistence(store: AppStore, repository: Repository) {
     return result;
   }
 
-  /** Loads `months` into the store, and keeps the sessions that were added to them meanwhile. */
-  async function mergeMonths(months: MonthKey[]): Promise<void> {
-    const loadedMonths = await repository.loadMonths(months);
+  function publishShards(shards: HistoryShard[]): void {
+    store.setState((state) => ({
+      data: repository.mergeShards(state.data, shards),
+      hasSkippedRecords: repository.hasDamagedValues(),
+    }));
+  }
+
+  /** Loads the history that the next write would overwrite, then passes the data to `write`. */
+  async function writeWithoutConflicts(write: (data: AppData) => Promise<void>): Promise<void> {
     const { data } = store.getState();
-    const sessionsByMonth = { ...data.sessionsByMonth };
-    for (const [month, sessions] of Object.entries(loadedMonths)) {
-      sessionsByMonth[month] = (sessionsByMonth[month] ?? []).reduce(upsertById, sessions);
-    }
-    store.setState({ data: { ...data, sessionsByMonth } });
-    if (repository.hasDamagedValues()) store.setState({ hasSkippedRecords: true });
+    const conflictingKeys = repository.listConflictingKeys(data);
+    if (conflictingKeys.length === 0) return write(data);
+    publishShards(await repository.readShards(conflictingKeys));
+    // An action during the read can have caused another conflict.
+    return writeWithoutConflicts(write);
   }
 
   /** Runs `write` on the latest data. Resolves to false on a failure, and schedules a retry. */
@@ -42,9 +47,7 @@ export function createPersistence(store: AppStore, repository: Repository) {
       if (store.getState().loadStatus !== 'ready') return false;
       clearTimeout(retryTimeout);
       try {
-        const conflictingMonths = repository.listConflictingMonths(store.getState().data);
-        if (conflictingMonths.length > 0) await mergeMonths(conflictingMonths);
-        await write(store.getState().data);
+        await writeWithoutConflicts(write);
         if (store.getState().hasUnsavedChanges) store.setState({ hasUnsavedChanges: false });
         return true;
       } catch {
@@ -74,7 +77,7 @@ export function createPersistence(store: AppStore, repository: Repository) {
         const data = await repository.open(defaults, shiftMonth(toMonthKey(today), -1));
         store.setState({
           hasSkippedRecords: repository.hasDamagedValues(),
-          historyStatus: repository.listUnloadedMonths().length > 0 ? 'loading' : 'ready',
+          historyStatus: repository.listUnloadedKeys().length > 0 ? 'loading' : 'ready',
         });
         onLoad(data);
       } catch (error) {
@@ -85,14 +88,17 @@ export function createPersistence(store: AppStore, repository: Repository) {
     });
   }
 
-  async function loadRemainingMonths(): Promise<boolean> {
+  async function loadRemainingShards(): Promise<boolean> {
     store.setState({ historyStatus: 'loading' });
     try {
-      // One month per task of the event loop, so that taps and writes run in between.
-      for (const month of repository.listUnloadedMonths()) {
+      // One shard per task of the event loop, so that taps and writes run in between. Screens
+      // render once, at the end.
+      const shards: HistoryShard[] = [];
+      for (const key of repository.listUnloadedKeys()) {
         await yieldToEventLoop();
-        await enqueue(() => mergeMonths([month]));
+        shards.push(...(await enqueue(() => repository.readShards([key]))));
       }
+      await enqueue(async () => publishShards(shards));
       store.setState({ historyStatus: 'ready' });
       return true;
     } catch {
@@ -101,12 +107,12 @@ export function createPersistence(store: AppStore, repository: Repository) {
     }
   }
 
-  /** Loads the older months. Resolves to false if a read fails; a later call retries. */
+  /** Loads the rest of the history. Resolves to false if a read fails; a later call retries. */
   async function loadHistory(): Promise<boolean> {
     const { loadStatus, historyStatus } = store.getState();
     if (loadStatus !== 'ready') return false;
     if (historyStatus === 'ready') return true;
-    historyLoad ??= loadRemainingMonths().finally(() => (historyLoad = null));
+    historyLoad ??= loadRemainingShards().finally(() => (historyLoad = null));
     return historyLoad;
   }
 
