@@ -1,10 +1,11 @@
 import type { AppData } from '@/domain/appData';
-import { toLocalTime, type DateKey } from '@/domain/dateKey';
+import { getDateKey, toLocalTime, type DateKey } from '@/domain/dateKey';
 import { groupSessionsByMonth } from '@/domain/history/sessionsByMonth';
-import { rewardEndedSession } from '@/domain/rewards/grantRewards';
+import { rewardEndedSession, rewardFinishedTask } from '@/domain/rewards/grantRewards';
 import { ENERGY_LEVELS } from '@/domain/schemas/fields';
 import type { Session } from '@/domain/schemas/session';
 import type { Settings } from '@/domain/schemas/settings';
+import { listTasks } from '@/domain/tasks/taskBuckets';
 import { SECOND_MS } from '@/domain/time';
 import { PRESETS } from '@/domain/timer/presets';
 
@@ -47,11 +48,13 @@ export function createRandomSession(random: Random, taskId: string, date: DateKe
   };
 }
 
-/** Adds `sessions`, which are in date order, and the rewards that the app's rules give for them. */
+/** Adds `sessions`, which are in date order, and the rewards for them and for the done tasks. */
 export function addHistory(data: AppData, sessions: Session[]): AppData {
   const dataWithSessions = { ...data, sessionsByMonth: groupSessionsByMonth(sessions) };
-  return sessions.reduce(
-    (current, session) => rewardEndedSession(current, session),
-    dataWithSessions,
-  );
+  let rewardedData = sessions.reduce(rewardEndedSession, dataWithSessions);
+  for (const { completedAtMs: nowMs } of listTasks(data.taskBuckets)) {
+    if (nowMs !== null)
+      rewardedData = rewardFinishedTask(rewardedData, { nowMs, today: getDateKey(nowMs) });
+  }
+  return rewardedData;
 }

@@ -23,7 +23,7 @@ function endSessionsOn(dates: string[]): AppData {
 
 function finishTasks(count: number, nowMs = NOW_MS): AppData {
   return Array.from({ length: count }, () => buildTask()).reduce(
-    (data, task) => rewardFinishedTask(data, task, buildContext(nowMs)),
+    (data, task) => rewardFinishedTask(data, buildContext(nowMs)),
     buildData(),
   );
 }

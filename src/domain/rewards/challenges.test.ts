@@ -35,7 +35,7 @@ test.each(ROTATION_DATES)('a free user completes the challenge of %s in three se
 
   for (const plannedFocusMin of [25, 25, 50]) {
     data = rewardEndedSession(data, buildSession({ date, plannedFocusMin }));
-    data = rewardFinishedTask(data, task, { ...buildContext(), today: date });
+    data = rewardFinishedTask(data, { ...buildContext(), today: date });
   }
 
   expect(data.progress.counters.completedChallenges).toBe(1);

@@ -8,7 +8,6 @@ import { advanceEvents } from './seasonalEvents';
 import { recordActiveDate } from './streak';
 import type { Counters, Progress } from '../schemas/progress';
 import type { Session } from '../schemas/session';
-import type { Task } from '../schemas/task';
 import { findTask, putTask } from '../tasks/taskBuckets';
 
 /** Marks the checked subtasks of a task that have not paid XP yet, and counts them. */
@@ -48,7 +47,9 @@ export function rewardEndedSession(data: AppData, session: Session): AppData {
 }
 
 /** Grants the rewards of a task that is marked done for the first time. */
-export function rewardFinishedTask(data: AppData, _task: Task, context: RuleContext): AppData {
-  const { today, nowMs } = context;
+export function rewardFinishedTask(
+  data: AppData,
+  { today, nowMs }: Pick<RuleContext, 'today' | 'nowMs'>,
+): AppData {
   return { ...data, progress: applyIncrements(data.progress, { finishedTasks: 1 }, today, nowMs) };
 }

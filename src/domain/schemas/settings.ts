@@ -46,7 +46,7 @@ export const settingsSchema = z.object({
   lastEnergy: energySchema,
   hasSeenNotificationExplanation: z.boolean(),
   /** The sequence number that the next valid start link carries. Opening that link increments it. */
-  startLinkSequence: z._default(countSchema, 0),
+  startLinkSequence: countSchema,
   isPro: z.boolean(),
   proCheckedAt: z.nullable(timestampSchema),
 });

@@ -30,7 +30,7 @@ export function applyTaskStatus(
     taskBuckets: putTask(data.taskBuckets, { ...task, status, completedAtMs, isRewarded }),
     plannedSessions: removeWhere(data.plannedSessions, ({ taskId }) => taskId === task.id),
   };
-  return isFirstFinish ? rewardFinishedTask(changedData, task, context) : changedData;
+  return isFirstFinish ? rewardFinishedTask(changedData, context) : changedData;
 }
 
 export function restoreStatusSnapshot(data: AppData, snapshot: TaskStatusSnapshot): AppData {

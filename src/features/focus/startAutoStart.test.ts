@@ -1,23 +1,14 @@
-import { AppState } from 'react-native';
-
 import { MINUTE_MS } from '@/domain/time';
 
 import { buildActiveSession, buildData, buildTask } from '../../../test/builders';
 import { launchRuntime } from '../../../test/launchRuntime';
 
 async function launchOnBreak(autoStartOn: boolean) {
-  AppState.currentState = 'active';
-  AppState.addEventListener.mockClear();
   const timer = { session: buildActiveSession() };
   const data = buildData({ tasks: [buildTask({ id: 'task' })], timer, settings: { autoStartOn } });
   const app = await launchRuntime({ data });
   app.services.clock.advanceBy(25 * MINUTE_MS);
   return app;
-}
-
-function setAppStatus(status: string) {
-  AppState.currentState = status;
-  for (const [, listener] of AppState.addEventListener.mock.calls) listener(status);
 }
 
 test.each([
@@ -33,10 +24,10 @@ test.each([
 
 test('a break that ends in the background starts nothing, also on return', async () => {
   const app = await launchOnBreak(true);
-  setAppStatus('background');
+  app.services.appVisibility.setVisible(false);
 
   app.services.clock.advanceBy(5 * MINUTE_MS);
-  setAppStatus('active');
+  app.services.appVisibility.setVisible(true);
 
   expect(app.store.getState().timerPhase).toBe('breakOver');
 });

@@ -12,6 +12,7 @@ import { AppText } from '@/shared/components/AppText';
 import { PressTarget } from '@/shared/components/PressTarget';
 import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { useHaptics } from '@/shared/hooks/useHaptics';
+import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { SHADOWS } from '@/shared/theme/tokens';
 
@@ -30,12 +31,16 @@ interface FloatingTabBarProps extends BottomTabBarProps {
 export function FloatingTabBar({ state, navigation, insets, onHeightChange }: FloatingTabBarProps) {
   const { t } = useLocalizer();
   const playHaptic = useHaptics();
+  const isNarrow = useIsNarrow();
   const activeName = state.routes[state.index]?.name;
   return (
     <View
       pointerEvents="box-none"
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
-      className="absolute bottom-0 w-full max-w-content gap-2 self-center px-4"
+      className={clsx(
+        'absolute bottom-0 w-full max-w-content gap-2 self-center',
+        isNarrow ? 'px-2' : 'px-4',
+      )}
       style={{ paddingBottom: Math.max(insets.bottom, 16) }}
     >
       <RunningTimerBar />
@@ -60,7 +65,8 @@ export function FloatingTabBar({ state, navigation, insets, onHeightChange }: Fl
                 navigation.navigate(name);
               }}
               className={clsx(
-                'min-h-[50px] flex-auto items-center justify-center gap-0.5 rounded-full px-1',
+                'min-h-[50px] items-center justify-center gap-0.5 rounded-full',
+                isNarrow ? 'flex-auto' : 'flex-1',
                 isActive ? 'bg-tint' : 'bg-transparent',
               )}
             >

@@ -1,22 +1,14 @@
-import { useFocusEffect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { BottomBarsHeightContext } from '@/shared/layouts/tabLayout';
-import { useOverlays } from '@/shared/overlays/OverlayContext';
+import { useToastClearance } from '@/shared/overlays/useToastClearance';
 
 import { FloatingTabBar, TABS } from './FloatingTabBar';
 
 export function TabsLayout() {
-  const { setToastOffset } = useOverlays();
   const [barsHeight, setBarsHeight] = useState(0);
-
-  useFocusEffect(
-    useCallback(() => {
-      setToastOffset(barsHeight);
-      return () => setToastOffset(0);
-    }, [barsHeight, setToastOffset]),
-  );
+  useToastClearance(barsHeight);
 
   return (
     <BottomBarsHeightContext value={barsHeight}>

@@ -4,6 +4,7 @@ import { getScheduledEndMs } from '@/domain/timer/sessionTime';
 import type { AppState } from '@/shared/store/appState';
 import { playPermittedHaptic } from '@/shared/store/feedback';
 import type { Runtime } from '@/shared/store/runtime';
+import { trackVisibility } from '@/shared/store/visibilityTracker';
 
 /** An end that is detected later than this, as after a clock change, is not signalled. */
 const MAX_CHIME_DELAY_MS = 5 * SECOND_MS;
@@ -18,18 +19,14 @@ function getCountdownEndMs({ timerPhase, data: { timer } }: AppState): number | 
  * Any other end is signalled by its notification. Returns a function that stops it.
  */
 export function startEndChime(runtime: Runtime): () => void {
-  const { clock, appVisibility, playChime } = runtime.services;
-  let visibleSinceMs = appVisibility.isVisible() ? clock.getNowMs() : null;
+  const { clock, playChime } = runtime.services;
+  const visibility = trackVisibility(runtime.services);
 
   function hasJustEndedOnScreen(endMs: number): boolean {
     const delayMs = clock.getNowMs() - endMs;
-    const wasVisible = visibleSinceMs !== null && visibleSinceMs < endMs;
-    return wasVisible && delayMs >= 0 && delayMs <= MAX_CHIME_DELAY_MS;
+    return visibility.isVisibleSince(endMs) && delayMs >= 0 && delayMs <= MAX_CHIME_DELAY_MS;
   }
 
-  const unsubscribeFromVisibility = appVisibility.subscribe((isVisible) => {
-    visibleSinceMs = isVisible ? clock.getNowMs() : null;
-  });
   const unsubscribeFromStore = runtime.store.subscribe((state, previous) => {
     const endMs = getCountdownEndMs(previous);
     if (endMs === null || endMs === getCountdownEndMs(state)) return;
@@ -40,7 +37,7 @@ export function startEndChime(runtime: Runtime): () => void {
   });
 
   return () => {
-    unsubscribeFromVisibility();
+    visibility.stop();
     unsubscribeFromStore();
   };
 }

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { goBack } from '@/shared/navigation/goBack';
+import { useToastClearance } from '@/shared/overlays/useToastClearance';
 
 import { CONTENT_COLUMN_STYLE } from './tabLayout';
 
@@ -52,8 +53,14 @@ export function StackHeader({ title, exit = 'back', onExit = goBack, trailing }:
 
 /** The area below the scrolling content that holds the main action. */
 export function ScreenFooter({ children }: PropsWithChildren) {
+  const [height, setHeight] = useState(0);
+  useToastClearance(height + useSafeAreaInsets().bottom);
   return (
-    <View className="gap-2 pb-4 pt-2" style={CONTENT_COLUMN_STYLE}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      className="gap-2 pb-4 pt-2"
+      style={CONTENT_COLUMN_STYLE}
+    >
       {children}
     </View>
   );

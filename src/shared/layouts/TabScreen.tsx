@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/shared/components/AppText';
+import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
 
 import { useTabContentStyle } from './tabLayout';
 
@@ -14,6 +15,7 @@ interface TabTitleProps {
 }
 
 export function TabTitle({ title, caption, trailing }: TabTitleProps) {
+  const variant = useIsNarrow() ? 'heading' : 'title';
   return (
     <View className="min-h-[68px] flex-row items-center gap-3 py-3">
       <View className="flex-1">
@@ -22,7 +24,7 @@ export function TabTitle({ title, caption, trailing }: TabTitleProps) {
             {caption}
           </AppText>
         ) : null}
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={variant} numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
       </View>

@@ -1,7 +1,6 @@
 import { MotiView } from 'moti';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/shared/components/AppText';
@@ -16,14 +15,11 @@ import { useOverlays } from './OverlayContext';
 
 const TOAST_DURATION_MS = 4000;
 const UNDO_TOAST_DURATION_MS = 6000;
-/** Clears the main button in the footer of a screen above the tabs. */
-const FOOTER_HEIGHT = 76;
 
 export function ToastHost() {
   const { store, hideToast } = useOverlays();
   const toast = useStore(store, (state) => state.toast);
   const toastOffset = useStore(store, (state) => state.toastOffset);
-  const insets = useSafeAreaInsets();
   const { t } = useLocalizer();
 
   useEffect(() => {
@@ -42,7 +38,7 @@ export function ToastHost() {
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0"
-      style={{ bottom: Math.max(toastOffset, insets.bottom + FOOTER_HEIGHT) + 8 }}
+      style={{ bottom: toastOffset + 8 }}
     >
       <MotiView
         key={id}

@@ -63,10 +63,14 @@ export function createDispatcher(
     });
   }
 
-  /** Atomically replaces all data, except the upgraded status. Resolves to false on a failure. */
+  /**
+   * Atomically replaces all data, except the upgraded status and the start link's sequence number,
+   * which must not make an opened link valid again. Resolves to false on a failure.
+   */
   function replaceData(data: AppData): Promise<boolean> {
-    const { isPro, proCheckedAt } = store.getState().data.settings;
-    const nextData = { ...data, settings: { ...data.settings, isPro, proCheckedAt } };
+    const { isPro, proCheckedAt, startLinkSequence } = store.getState().data.settings;
+    const settings = { ...data.settings, isPro, proCheckedAt, startLinkSequence };
+    const nextData = { ...data, settings };
     return persistence.replaceStoredData(nextData, () => publishData(nextData));
   }
 
