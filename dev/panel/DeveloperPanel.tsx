@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertControls } from './AlertControls';
 import { DataControls } from './DataControls';
-import { FileControls } from './FileControls';
 import { PanelButton, PanelRow } from './PanelControls';
 import { UpgradeControls } from './UpgradeControls';
 import { WidgetControls } from './WidgetControls';
@@ -57,7 +56,6 @@ export function DeveloperPanel() {
           <UpgradeControls />
           <AlertControls />
           <WidgetControls />
-          <FileControls />
         </ScrollView>
       )}
     </View>

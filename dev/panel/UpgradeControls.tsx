@@ -1,18 +1,15 @@
-import { useServices } from '@/shared/store/RuntimeContext';
-
 import { PanelButton, PanelChoice, PanelRow } from './PanelControls';
 import { BILLING_OUTCOMES } from '../fakes/billing';
 import {
   AD_CONTENTS,
-  previewUpgradeServices,
+  fakeUpgradeServices,
   useUpgradeSwitches,
-} from '../fakes/previewUpgradeServices';
+} from '../fakes/upgradeServices';
 
-/** The switches of the fake store. A phone uses the real store, and shows none. */
+/** The switches of the fake store. */
 export function UpgradeControls() {
   const { outcome, isEntitled, adContent } = useUpgradeSwitches();
-  const { billing } = previewUpgradeServices;
-  if (useServices().billing !== billing) return null;
+  const { billing } = fakeUpgradeServices;
   return (
     <>
       <PanelChoice

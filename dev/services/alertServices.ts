@@ -3,7 +3,6 @@ import type { AlertServices } from '@/shared/services/alertServices';
 import type { AppVisibility } from '@/shared/services/appVisibility';
 import { Asset } from 'expo-asset';
 
-import type { DevEnvironment } from '../devEnvironment';
 import { createPreviewNotifier, usePreviewNotifications } from '../fakes/previewNotifier';
 
 /** Reports a permission change as a return from the system settings. */
@@ -27,7 +26,7 @@ function playPreviewChime(): void {
   new Audio(uri).play().catch(() => undefined);
 }
 
-export function createDevAlertServices({ isPreview }: DevEnvironment): AlertServices {
+export function createDevAlertServices(isPreview: boolean): AlertServices {
   if (isPreview) {
     return {
       notifier: createPreviewNotifier(),

@@ -7,12 +7,12 @@ import { Platform } from 'react-native';
 
 import { createDevAlertServices } from './alertServices';
 import { createDevFileServices } from './fileServices';
-import { createDevUpgradeServices } from './upgradeServices';
 import { createDevWidgetServices } from './widgetServices';
 import { createOffsetClock } from '../fakes/clock';
 import { PreviewDateTimePicker } from '../fakes/PreviewDateTimePicker';
 import { createPreviewDirection } from '../fakes/previewDirection';
 import { createSwitchableStorage } from '../fakes/storage';
+import { fakeUpgradeServices } from '../fakes/upgradeServices';
 
 export function createDevServices(): Services {
   const isPreview = Platform.OS === 'web';
@@ -22,13 +22,12 @@ export function createDevServices(): Services {
     clock: createOffsetClock(deviceServices.clock),
     storage: createSwitchableStorage(deviceServices.storage),
   };
-  const environment = { ...coreServices, isPreview };
   return {
     ...coreServices,
-    ...createDevAlertServices(environment),
-    ...createDevWidgetServices(environment),
-    ...createDevUpgradeServices(environment),
-    ...createDevFileServices(environment),
+    ...createDevAlertServices(isPreview),
+    ...createDevWidgetServices(isPreview),
+    ...fakeUpgradeServices,
+    ...createDevFileServices(isPreview),
     playHaptic: isPreview ? () => undefined : playDeviceHaptic,
     layoutDirection: isPreview ? createPreviewDirection() : createDeviceLayoutDirection(),
     DateTimePicker: isPreview ? PreviewDateTimePicker : DeviceDateTimePicker,

@@ -1,7 +1,6 @@
 import type * as DevicePublishers from '@/root/services/widgets/devicePublishers';
 import type { WidgetPublishers, WidgetServices } from '@/shared/services/widgetServices';
 
-import type { DevEnvironment } from '../devEnvironment';
 
 /** A browser has no widgets. The developer panel shows the current snapshot instead. */
 const PREVIEW_PUBLISHERS: WidgetPublishers = {
@@ -15,7 +14,7 @@ function loadDevicePublishers(): WidgetPublishers {
   return publishers.createDevicePublishers();
 }
 
-export function createDevWidgetServices({ isPreview }: DevEnvironment): WidgetServices {
+export function createDevWidgetServices(isPreview: boolean): WidgetServices {
   return {
     ...(isPreview ? PREVIEW_PUBLISHERS : loadDevicePublishers()),
     // React has already logged the error.

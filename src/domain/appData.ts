@@ -5,7 +5,7 @@ import type { Project } from './schemas/project';
 import type { PlannedSession } from './schemas/session';
 import { createDefaultSettings, type DeviceDefaults, type Settings } from './schemas/settings';
 import { IDLE_TIMER, type Timer } from './schemas/timer';
-import { createTaskBuckets, type TaskBuckets } from './tasks/taskBuckets';
+import { createTaskBuckets, hasTasks, type TaskBuckets } from './tasks/taskBuckets';
 
 /**
  * Everything that is stored. The value is immutable and has the shape of the storage shards:
@@ -26,6 +26,11 @@ export interface RuleContext {
   nowMs: number;
   today: DateKey;
   createId: () => string;
+}
+
+/** Returns true if there is a task or a reward. Rewards stand for closed tasks that are not loaded. */
+export function hasUsedApp({ taskBuckets, progress }: AppData): boolean {
+  return hasTasks(taskBuckets) || progress.xp > 0 || (progress.counters.finishedTasks ?? 0) > 0;
 }
 
 export function createEmptyData(deviceDefaults: DeviceDefaults): AppData {

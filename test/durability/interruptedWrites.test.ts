@@ -134,3 +134,18 @@ test('a kill after any write of a completion gives one session and its XP once',
     expect(data.progress.xp).toBe(37);
   }
 });
+
+test('a restore that stops at any write reports the outcome that a relaunch finds', async () => {
+  const testCase = { data: RUNNING, name: 'replaceData', parameters: [BACKUP] };
+  const uninterrupted = await runInterrupted(testCase, Infinity);
+
+  for (let count = 0; count < uninterrupted.storage.writtenKeys.length; count += 1) {
+    const app = await open(new Map(toStoredEntries(RUNNING)));
+    app.storage.remainingWriteCount = count;
+    const isRestored = await runTimersUntil(app.actions.replaceData(BACKUP));
+
+    const relaunched = await open(app.storage.values);
+
+    expect(relaunched.getData()).toEqual(isRestored ? uninterrupted.getData() : RUNNING);
+  }
+});

@@ -22,8 +22,8 @@ function endSessionsOn(dates: string[]): AppData {
 }
 
 function finishTasks(count: number, nowMs = NOW_MS): AppData {
-  return Array.from({ length: count }, () => buildTask()).reduce(
-    (data, task) => rewardFinishedTask(data, buildContext(nowMs)),
+  return Array.from({ length: count }).reduce(
+    (data) => rewardFinishedTask(data, buildContext(nowMs)),
     buildData(),
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { ProgressListener } from '@/domain/backup/batches';
+import { yieldToEventLoop } from '@/shared/async/yieldToEventLoop';
 
 export interface OperationStatus {
   label: string;
@@ -20,7 +21,7 @@ export function useProgressTracker() {
   const trackProgress: TrackProgress = async (label, operation) => {
     function reportProgress(fraction: number): Promise<void> {
       setStatus({ label, fraction });
-      return new Promise((resolve) => setTimeout(resolve, 0));
+      return yieldToEventLoop();
     }
     try {
       await reportProgress(0);

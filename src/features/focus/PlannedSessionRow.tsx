@@ -13,12 +13,14 @@ import { useActions, useAppState, useTask } from '@/shared/store/RuntimeContext'
 import { PlayButton } from './PlayButton';
 import { useSessionLauncher } from './useSessionLauncher';
 
-/** A planned session that can be started in one tap, or removed with Undo. */
-export const PlannedSessionRow = memo(function PlannedSessionRow({
-  plannedSession,
-}: {
+interface PlannedSessionRowProps {
   plannedSession: PlannedSession;
-}) {
+  /** `date` suits a list of one task's sessions. */
+  heading?: 'title' | 'date';
+}
+
+/** A planned session that can be started in one tap, or removed with Undo. */
+export const PlannedSessionRow = memo(function PlannedSessionRow({ plannedSession, heading = 'title' }: PlannedSessionRowProps) {
   const { t, formatMinutes, formatRelativeDate, joinDetails } = useLocalizer();
   const { removePlannedSession, restorePlannedSession } = useActions();
   const { showToast } = useOverlays();
@@ -44,11 +46,11 @@ export const PlannedSessionRow = memo(function PlannedSessionRow({
     <View className="min-h-[58px] flex-row items-center pe-3 ps-4">
       <View className="flex-1 py-2">
         <AppText variant="label" numberOfLines={2}>
-          {title}
+          {heading === 'title' ? title : dateText}
         </AppText>
         <EnergyLabel
           energy={energy}
-          details={joinDetails([formatMinutes(plannedFocusMin), dateText])}
+          details={joinDetails([formatMinutes(plannedFocusMin), heading === 'title' && dateText])}
         />
       </View>
       <IconButton

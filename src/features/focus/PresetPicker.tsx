@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { PRESETS } from '@/domain/timer/presets';
 import { AppText } from '@/shared/components/AppText';
 import { PressTarget } from '@/shared/components/PressTarget';
-import { NumberField, type TextFieldProps } from '@/shared/components/TextField';
+import { NumberField } from '@/shared/components/TextField';
 import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
@@ -57,14 +57,10 @@ function PresetTile({ name, draft }: { name: PresetDraft['choice']; draft: Prese
   );
 }
 
-interface PresetPickerProps extends Pick<TextFieldProps, 'inputComponent'> {
-  draft: PresetDraft;
-}
-
 /** The three presets and the custom lengths. */
-export function PresetPicker({ draft, inputComponent }: PresetPickerProps) {
+export function PresetPicker({ draft }: { draft: PresetDraft }) {
   const { t } = useLocalizer();
-  const fieldProps = { inputComponent, suffix: t('focus.minutesUnit'), className: 'flex-1' };
+  const fieldProps = { suffix: t('focus.minutesUnit'), className: 'flex-1' };
   return (
     <>
       <View role="radiogroup" aria-label={t('focus.length')} className="gap-3">

@@ -1,8 +1,9 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 
 import type { Task } from '@/domain/schemas/task';
+import { RouteTaskGate } from '@/features/tasks/RouteTaskGate';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { EnergyLabel } from '@/shared/components/EnergyLabel';
@@ -10,10 +11,9 @@ import { EnergyPicker } from '@/shared/components/EnergyPicker';
 import { GroupHeading } from '@/shared/components/GroupHeading';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
-import { NotFoundScreen } from '@/shared/layouts/NotFoundScreen';
 import { StackScreen } from '@/shared/layouts/StackScreen';
 import { routes } from '@/shared/navigation/routes';
-import { useActions, useAppState, useSetting, useTask } from '@/shared/store/RuntimeContext';
+import { useActions, useAppState, useSetting } from '@/shared/store/RuntimeContext';
 
 import { PresetPicker } from './PresetPicker';
 import { SessionForecast } from './SessionForecast';
@@ -32,6 +32,7 @@ function SessionSetupForm({ task }: { task: Task }) {
     else if (startSession(task.id, { preset, energy })) playHaptic('confirmation');
   }
 
+  if (task.status !== 'open') return <Redirect href={routes.taskDetail(task.id)} />;
   return (
     <StackScreen
       title={t('focus.setupTitle')}
@@ -59,10 +60,7 @@ function SessionSetupForm({ task }: { task: Task }) {
 }
 
 export function SessionSetupScreen() {
-  const task = useTask(useLocalSearchParams<{ id: string }>().id);
   const hasActiveSession = useAppState(({ data }) => data.timer.session !== null);
   if (hasActiveSession) return <Redirect href={routes.focus} />;
-  if (!task) return <NotFoundScreen />;
-  if (task.status !== 'open') return <Redirect href={routes.taskDetail(task.id)} />;
-  return <SessionSetupForm task={task} />;
+  return <RouteTaskGate screen={SessionSetupForm} />;
 }

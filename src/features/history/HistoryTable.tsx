@@ -9,6 +9,7 @@ import { Card, CardSegment } from '@/shared/components/Card';
 import { GroupHeading } from '@/shared/components/GroupHeading';
 import { PressTarget } from '@/shared/components/PressTarget';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { routes } from '@/shared/navigation/routes';
 import { useAppState } from '@/shared/store/RuntimeContext';
 
 import { OutcomeLabel } from './OutcomeLabel';
@@ -62,7 +63,7 @@ export function HistoryHeader({ taskId, sessions }: HistoryHeaderProps) {
   const { t } = useLocalizer();
   const hasColumns = useHasColumns();
   const openSessionLog = () =>
-    router.navigate({ pathname: '/task/[id]/session/new', params: { id: taskId } });
+    router.navigate(routes.logSession(taskId));
   return (
     <>
       <GroupHeading
@@ -105,7 +106,6 @@ export const HistoryRow = memo(function HistoryRow({ session, isFirst, isLast }:
     actual: formatMinutes(actualMin),
     outcome: t(`history.outcome_${session.outcome}`),
   };
-  const params = { id: session.taskId, sessionId: session.id };
   const label = t('history.rowLabel', cells);
   const columns = (
     <>
@@ -135,7 +135,7 @@ export const HistoryRow = memo(function HistoryRow({ session, isFirst, isLast }:
         aria-label={label}
         accessibilityHint={t('history.rowHint')}
         feedback="dim"
-        onPress={() => router.navigate({ pathname: '/task/[id]/session/[sessionId]', params })}
+        onPress={() => router.navigate(routes.correctSession(session.taskId, session.id))}
         className="min-h-14 flex-row items-center gap-1 px-4 py-2"
       >
         {hasColumns ? (

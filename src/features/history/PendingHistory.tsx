@@ -1,6 +1,7 @@
 import { AppText } from '@/shared/components/AppText';
 import { LoadingState } from '@/shared/components/LoadingState';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { StackScreen } from '@/shared/layouts/StackScreen';
 import { useAppState } from '@/shared/store/RuntimeContext';
 
 /** Shown while the history is not loaded. After a failed read, `StorageNotice` offers Retry. */
@@ -12,5 +13,13 @@ export function PendingHistory() {
     <AppText variant="footnote" color="secondary" align="center" className="p-5">
       {t('history.unavailable')}
     </AppText>
+  );
+}
+
+export function PendingHistoryScreen() {
+  return (
+    <StackScreen>
+      <PendingHistory />
+    </StackScreen>
   );
 }

@@ -3,26 +3,29 @@ import { useState } from 'react';
 
 import { createSessionEndingAt } from '@/domain/history/sessionEntry';
 import type { Session } from '@/domain/schemas/session';
+import type { Task } from '@/domain/schemas/task';
+import { RouteTaskGate } from '@/features/tasks/RouteTaskGate';
 import { NotFoundScreen } from '@/shared/layouts/NotFoundScreen';
-import { StackScreen } from '@/shared/layouts/StackScreen';
-import { useRuntime, useTask } from '@/shared/store/RuntimeContext';
+import { useRuntime } from '@/shared/store/RuntimeContext';
 
-import { PendingHistory } from './PendingHistory';
+import { PendingHistoryScreen } from './PendingHistory';
 import { SessionEditor } from './SessionEditor';
 import { useTaskSessions } from './useTaskSessions';
 
-export function LogSessionScreen() {
-  const { id: taskId } = useLocalSearchParams<{ id: string }>();
+function NewSessionEditor({ task }: { task: Task }) {
   const { services, store } = useRuntime();
-  const task = useTask(taskId);
   const [session] = useState(() =>
     createSessionEndingAt(
       services.clock.getNowMs(),
-      { id: services.createId(), taskId },
+      { id: services.createId(), taskId: task.id },
       store.getState().data.settings,
     ),
   );
-  return task ? <SessionEditor session={session} isStored={false} /> : <NotFoundScreen />;
+  return <SessionEditor session={session} isStored={false} />;
+}
+
+export function LogSessionScreen() {
+  return <RouteTaskGate screen={NewSessionEditor} />;
 }
 
 function StoredSessionEditor({ initialSession }: { initialSession: Session | undefined }) {
@@ -34,12 +37,6 @@ function StoredSessionEditor({ initialSession }: { initialSession: Session | und
 export function CorrectSessionScreen() {
   const { id: taskId, sessionId } = useLocalSearchParams<{ id: string; sessionId: string }>();
   const sessions = useTaskSessions(taskId);
-  if (sessions === null) {
-    return (
-      <StackScreen>
-        <PendingHistory />
-      </StackScreen>
-    );
-  }
+  if (sessions === null) return <PendingHistoryScreen />;
   return <StoredSessionEditor initialSession={sessions.find(({ id }) => id === sessionId)} />;
 }

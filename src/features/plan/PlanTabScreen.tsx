@@ -18,7 +18,7 @@ import { createDragController } from './drag/dragController';
 import { DragScrollView } from './drag/DragScrollView';
 import { LockedPlan } from './LockedPlan';
 import { PlanContext, usePlanControllers, useSelectedPage } from './PlanContext';
-import { useDateParam } from './planRoutes';
+import { useDateParam } from './useDateParam';
 
 function createControllers(runtime: Runtime) {
   const calendar = createCalendarStore(runtime.store);

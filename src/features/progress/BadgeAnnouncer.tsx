@@ -14,9 +14,9 @@ import { CONTENT_COLUMN_STYLE } from '@/shared/layouts/tabLayout';
 import { useRuntime } from '@/shared/store/RuntimeContext';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
 import { DURATION_MS, SHADOWS } from '@/shared/theme/tokens';
+import { routes } from '@/shared/navigation/routes';
 
 import { UnlockedBadgeRow } from './badges/UnlockedBadgeRow';
-import { progressRoutes } from './progressRoutes';
 
 const BANNER_DURATION_MS = 6000;
 /** Lets a screen reader finish the toast of the same action, which would interrupt the banner. */
@@ -59,7 +59,7 @@ function BadgeBanner({ badge, onDismiss }: { badge: BadgeStatus; onDismiss: () =
             aria-label={message}
             onPress={() => {
               onDismiss();
-              router.navigate(progressRoutes.badges);
+              router.navigate(routes.badges);
             }}
             className={CARD_CLASSES}
             style={SHADOWS.floating}

@@ -19,7 +19,6 @@ import { LevelTile } from './overview/LevelTile';
 import { RhythmTile } from './overview/RhythmTile';
 import { StreakCalendarCard } from './overview/StreakCalendarCard';
 import { WeeklyCharts } from './overview/WeeklyCharts';
-import { progressRoutes } from './progressRoutes';
 import { useVisibleHistory } from './useVisibleHistory';
 
 export function ProgressScreen() {
@@ -36,7 +35,7 @@ export function ProgressScreen() {
           variant="tonal"
           size="small"
           className="max-w-[50%]"
-          onPress={() => router.navigate(progressRoutes.trends)}
+          onPress={() => router.navigate(routes.trends)}
         />
       }
     >

@@ -11,11 +11,11 @@ import {
 import { RowGroup } from '@/shared/components/Card';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useAppState } from '@/shared/store/RuntimeContext';
+import { routes } from '@/shared/navigation/routes';
 
 import { BADGE_STYLES } from './badges/badgeStyles';
 import { GoalRow } from './goals/GoalRow';
 import { formatGoal } from './goals/goalText';
-import { progressRoutes } from './progressRoutes';
 
 /** The challenge of today, and each active event until its goal is reached. */
 export function TodayGoals() {
@@ -48,7 +48,7 @@ export function TodayGoals() {
           ])}
           goal={event.goal}
           count={getEventCount(progress, event)}
-          onPress={() => router.navigate(progressRoutes.badges)}
+          onPress={() => router.navigate(routes.badges)}
         />
       ))}
     </RowGroup>

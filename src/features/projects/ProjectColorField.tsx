@@ -1,10 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
 import type { Project } from '@/domain/schemas/project';
+import { ColorSwatch } from '@/shared/components/ColorSwatch';
 import { GroupHeading } from '@/shared/components/GroupHeading';
-import { PressTarget } from '@/shared/components/PressTarget';
-import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 
@@ -34,27 +32,18 @@ export function ProjectColorField({ value, onChange }: ProjectColorFieldProps) {
   return (
     <>
       <GroupHeading title={t('projects.color')} />
-      <View role="radiogroup" aria-label={t('projects.color')} className="flex-row justify-between">
+      <View role="radiogroup" aria-label={t('projects.color')} className="flex-row">
         {PROJECT_COLORS.map(({ name, color }) => (
-          <PressTarget
+          <ColorSwatch
             key={name}
-            role="radio"
-            aria-label={t(`projects.color_${name}`)}
-            aria-checked={color === value}
+            label={t(`projects.color_${name}`)}
+            color={color}
+            isSelected={color === value}
             onPress={() => {
               playHaptic('selection');
               onChange(color);
             }}
-            className="h-11 w-11 rounded-full border-2 p-0.5"
-            style={{ borderColor: color === value ? color : 'transparent' }}
-          >
-            <View
-              className="flex-1 items-center justify-center rounded-full"
-              style={{ backgroundColor: color }}
-            >
-              {color === value && <ThemedIcon icon={Check} size={18} color="white" />}
-            </View>
-          </PressTarget>
+          />
         ))}
       </View>
     </>

@@ -38,6 +38,8 @@ export function useProjectDeletion(): (project: Project) => Promise<boolean> {
   }
 
   return async (project) => {
+    // The question counts closed tasks too. If the read fails, so does the deletion below.
+    await actions.loadHistory();
     const policy = await askForPolicy(project);
     if (policy === null) return false;
     const isDeleted = await actions.deleteProject(project.id, policy);

@@ -23,9 +23,9 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }) {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <EmptyState
         icon={LifeBuoy}
-        title={t('widget.crashTitle')}
-        message={t('widget.crashMessage')}
-        action={{ label: t('widget.crashAction'), icon: RotateCw, onPress: onRetry }}
+        title={t('common.crashTitle')}
+        message={t('common.crashMessage')}
+        action={{ label: t('common.crashAction'), icon: RotateCw, onPress: onRetry }}
       />
     </ScrollView>
   );

@@ -8,6 +8,7 @@ import { RowGroup } from '@/shared/components/Card';
 import { GroupHeading } from '@/shared/components/GroupHeading';
 import { ListRow } from '@/shared/components/ListRow';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { routes } from '@/shared/navigation/routes';
 
 export function DataSection() {
   const { t } = useLocalizer();
@@ -20,7 +21,7 @@ export function DataSection() {
           icon={Archive}
           label={t('backup.title')}
           hint={t('backup.titleHint')}
-          onPress={() => router.navigate('/settings/backup')}
+          onPress={() => router.navigate(routes.backup)}
         />
         <ListRow
           icon={Trash}

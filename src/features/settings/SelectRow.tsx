@@ -7,7 +7,7 @@ import { PressTarget } from '@/shared/components/PressTarget';
 import { Sheet } from '@/shared/components/Sheet';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 
-import { ValueRow } from './ValueRow';
+import { ListRow } from '@/shared/components/ListRow';
 
 interface RadioRowProps extends RowLabelProps {
   isSelected: boolean;
@@ -54,7 +54,7 @@ export function SelectRow<Value extends string | number>(props: SelectRowProps<V
 
   return (
     <>
-      <ValueRow
+      <ListRow
         {...labelProps}
         value={describeOption(value).label}
         onPress={() => setIsOpen(true)}

@@ -43,7 +43,7 @@ export function SettingsTabScreen() {
           icon={Info}
           label={t('settings.about')}
           hint={t('settings.aboutHint')}
-          onPress={() => router.navigate('/settings/about')}
+          onPress={() => router.navigate(routes.about)}
         />
       </RowGroup>
     </TabScreen>

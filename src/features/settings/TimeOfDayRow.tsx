@@ -2,7 +2,7 @@ import type { RowLabelProps } from '@/shared/components/ListRow';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useOverlays } from '@/shared/overlays/OverlayContext';
 
-import { ValueRow } from './ValueRow';
+import { ListRow } from '@/shared/components/ListRow';
 
 interface TimeOfDayRowProps extends RowLabelProps {
   minuteOfDay: number;
@@ -19,5 +19,5 @@ export function TimeOfDayRow({ minuteOfDay, onChange, ...labelProps }: TimeOfDay
     if (pickedMinute !== null) onChange(pickedMinute);
   }
 
-  return <ValueRow {...labelProps} value={formatMinuteOfDay(minuteOfDay)} onPress={changeTime} />;
+  return <ListRow {...labelProps} value={formatMinuteOfDay(minuteOfDay)} onPress={changeTime} />;
 }

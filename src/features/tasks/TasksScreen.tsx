@@ -32,11 +32,13 @@ export function TasksScreen() {
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   // The controls respond first, and the list follows.
   const listFilter = useDeferredValue(filter);
+  const isHistoryLoaded = useAppState((state) => state.historyStatus === 'ready');
+  const isListLoaded = isHistoryLoaded || listFilter.status === 'open';
   const tasks = useMemo(
-    () => listMatchingTasks(taskBuckets, listFilter),
-    [taskBuckets, listFilter],
+    () => (isListLoaded ? listMatchingTasks(taskBuckets, listFilter) : []),
+    [isListLoaded, taskBuckets, listFilter],
   );
-  const hasAnyTask = hasTasks(taskBuckets);
+  const hasAnyTask = !isHistoryLoaded || hasTasks(taskBuckets);
   const isMainView = !hasAnyTask || (listFilter.status === 'open' && !isSearchOpen);
   const isQuickAdding = isMainView && isQuickAddOpen;
 

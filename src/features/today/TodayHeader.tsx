@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
 import type { Task } from '@/domain/schemas/task';
-import { hasTasks } from '@/domain/tasks/taskBuckets';
+import { hasUsedApp } from '@/domain/appData';
 import { TodayGoals } from '@/features/progress/TodayGoals';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';
@@ -23,10 +23,7 @@ function openTaskEditor(): void {
 }
 
 export function useIsNewUser(): boolean {
-  return useAppState(
-    ({ data, historyStatus }) =>
-      historyStatus === 'ready' && data.progress.xp === 0 && !hasTasks(data.taskBuckets),
-  );
+  return useAppState(({ data, historyStatus }) => historyStatus === 'ready' && !hasUsedApp(data));
 }
 
 /** Everything above the lists of Today. */

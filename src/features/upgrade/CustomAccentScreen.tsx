@@ -15,7 +15,7 @@ import { goBack } from '@/shared/navigation/goBack';
 import { useActions, useSetting } from '@/shared/store/RuntimeContext';
 
 import { AccentPreview } from './AccentPreview';
-import { ColorSwatch } from './ColorSwatch';
+import { ColorSwatch } from '@/shared/components/ColorSwatch';
 
 const SUGGESTED_COLORS = [
   { name: 'red', color: '#DC2626' },

@@ -7,8 +7,8 @@ import { Card, RowGroup } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { StackScreen } from '@/shared/layouts/StackScreen';
+import { routes } from '@/shared/navigation/routes';
 
-import { PRIVACY_PATH } from './paths';
 
 const SECTION_NAMES = ['use', 'payment', 'renewal', 'refunds', 'lapse', 'data'] as const;
 
@@ -30,7 +30,7 @@ export function TermsScreen() {
         <ListRow
           icon={ShieldCheck}
           label={t('upgrade.privacy')}
-          onPress={() => router.navigate(PRIVACY_PATH)}
+          onPress={() => router.navigate(routes.about)}
         />
       </Card>
     </StackScreen>

@@ -14,9 +14,9 @@ import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useActions, useAppState, useSetting } from '@/shared/store/RuntimeContext';
 import { PRESET_THEME_IDS, PRESET_THEMES, resolveThemeId } from '@/shared/theme/accentThemes';
 import { useColorMode } from '@/shared/theme/ThemeScope';
+import { routes } from '@/shared/navigation/routes';
 
-import { ColorSwatch } from './ColorSwatch';
-import { CUSTOM_ACCENT_PATH } from './paths';
+import { ColorSwatch } from '@/shared/components/ColorSwatch';
 
 function CustomAccentRow({ isSelected }: { isSelected: boolean }) {
   const { t } = useLocalizer();
@@ -29,7 +29,7 @@ function CustomAccentRow({ isSelected }: { isSelected: boolean }) {
       aria-label={isLocked ? t('upgrade.needsPro', { name }) : name}
       accessibilityHint={status}
       feedback="dim"
-      onPress={() => (isLocked ? setReachedLimit('themes') : router.navigate(CUSTOM_ACCENT_PATH))}
+      onPress={() => (isLocked ? setReachedLimit('themes') : router.navigate(routes.customAccent))}
       className="mt-2 min-h-11 flex-row items-center gap-3"
     >
       <RowLabel icon={Pipette} label={name} />

@@ -19,8 +19,8 @@ import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { ScreenFooter, StackHeader } from '@/shared/layouts/StackScreen';
 import { CONTENT_COLUMN_STYLE } from '@/shared/layouts/tabLayout';
 import { useSetting } from '@/shared/store/RuntimeContext';
+import { routes } from '@/shared/navigation/routes';
 
-import { PRIVACY_PATH, TERMS_PATH } from './paths';
 
 const BENEFITS = [
   { name: 'plan', icon: CalendarDays },
@@ -51,8 +51,8 @@ function BenefitList() {
 function LegalLinks() {
   const { t } = useLocalizer();
   const links = [
-    { label: t('upgrade.termsTitle'), path: TERMS_PATH },
-    { label: t('upgrade.privacy'), path: PRIVACY_PATH },
+    { label: t('upgrade.termsTitle'), path: routes.terms },
+    { label: t('upgrade.privacy'), path: routes.about },
   ];
   return (
     <View className="flex-row flex-wrap justify-center">

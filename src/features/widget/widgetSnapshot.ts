@@ -1,8 +1,8 @@
 import type { Energy } from '@/domain/schemas/fields';
 import type { Settings } from '@/domain/schemas/settings';
+import { hasUsedApp } from '@/domain/appData';
 import type { Task } from '@/domain/schemas/task';
 import { selectNextTask } from '@/domain/tasks/suggestions';
-import { hasTasks } from '@/domain/tasks/taskBuckets';
 import { isRtlLanguage } from '@/shared/i18n/textDirection';
 import { routes } from '@/shared/navigation/routes';
 import type { WidgetColors, WidgetSnapshot } from '@/shared/services/widgetServices';
@@ -66,7 +66,7 @@ function createEmptySnapshot({ data, localizer: { t } }: WidgetContext): WidgetS
   return {
     state: 'empty',
     heading: t('widget.appName'),
-    title: t(hasTasks(data.taskBuckets) ? 'today.allDoneTitle' : 'today.emptyTitle'),
+    title: t(hasUsedApp(data) ? 'today.allDoneTitle' : 'today.emptyTitle'),
     details: t('widget.emptyDetails'),
     action: { label: t('today.addTask'), path: routes.newTask },
     ...createAppearance(data.settings),

@@ -3,6 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
+import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { PressTarget } from './PressTarget';
@@ -37,6 +40,7 @@ export function RowLabel({ icon, label, hint, isDestructive = false }: RowLabelP
 }
 
 interface ListRowProps extends RowLabelProps {
+  /** Shown at the end of the row, or below the label where the row is too narrow for both. */
   value?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
@@ -45,10 +49,12 @@ interface ListRowProps extends RowLabelProps {
 
 /** A row of a `RowGroup`. With `onPress` it is a button named `label`. */
 export function ListRow({ value, trailing, onPress, ...labelProps }: ListRowProps) {
+  const { joinDetails } = useLocalizer();
+  const isNarrow = useIsNarrow();
   const content = (
     <>
-      <RowLabel {...labelProps} />
-      {value ? (
+      <RowLabel {...labelProps} hint={joinDetails([isNarrow && value, labelProps.hint])} />
+      {value && !isNarrow ? (
         <AppText variant="footnote" color="secondary" align="end" className="max-w-[40%]">
           {value}
         </AppText>

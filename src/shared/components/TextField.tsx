@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import { useState, type ComponentType, type Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 
+import { useIsRtl } from '@/shared/hooks/useIsRtl';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { containsArabic } from '@/shared/i18n/textDirection';
 import { usePalette } from '@/shared/theme/ThemeScope';
@@ -18,6 +19,7 @@ export function useInputStyle(value = ''): TextStyle {
     fontFamily,
     fontSize,
     color: usePalette().primary,
+    textAlign: useIsRtl() ? 'right' : 'left',
     outlineWidth: 0,
     outlineStyle: 'solid',
   };
@@ -44,8 +46,6 @@ export interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Text after the value, such as a unit. */
   suffix?: string;
-  /** `BottomSheetTextInput` inside a sheet, so that the sheet moves above the keyboard. */
-  inputComponent?: ComponentType<TextInputProps>;
   ref?: Ref<TextInput>;
 }
 
@@ -53,7 +53,6 @@ export function TextField({
   label,
   error,
   suffix,
-  inputComponent: Input = TextInput,
   className,
   onFocus,
   onBlur,
@@ -74,7 +73,7 @@ export function TextField({
           error ? 'border-danger' : restingBorderClass,
         )}
       >
-        <Input
+        <TextInput
           aria-label={label}
           accessibilityHint={error}
           maxFontSizeMultiplier={2}

@@ -2,6 +2,7 @@ import type { AppData } from '@/domain/appData';
 import type { MonthKey } from '@/domain/dateKey';
 import { findTask, getClosedBucketIndex } from '@/domain/tasks/taskBuckets';
 import { getTimerTaskId } from '@/domain/timer/timerPhase';
+import { yieldToEventLoop } from '@/shared/async/yieldToEventLoop';
 
 import { readValues, type KeyValueStorage, type StorageValues } from './keyValueStorage';
 import { createShardDecoder } from './shardDecoder';
@@ -23,6 +24,9 @@ import {
 } from './storageKeys';
 import { recoverTransaction, writeTransaction } from './transaction';
 
+/** The number of characters that `replace` encodes between two yields to the event loop. */
+const ENCODING_BATCH_LENGTH = 500_000;
+
 export class NewerFormatError extends Error {
   constructor() {
     super('The storage holds keys of a newer format version');
@@ -36,8 +40,8 @@ export class Repository {
   private unloadedKeys = new Set<string>();
   /** The raw text of the keys that failed validation and have not been rewritten yet. */
   private damagedValues = new Map<string, string>();
-  /** The keys of failed writes. Their stored values are unknown until a write succeeds. */
-  private unconfirmedKeys = new Set<string>();
+  /** True if the last transaction failed, or was committed but not applied. */
+  private needsRecovery = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -93,13 +97,12 @@ export class Repository {
 
   /** Atomically writes the shards of `data` that changed since the last save. */
   async save(data: AppData): Promise<void> {
-    await this.commit(data, this.collectChanges(data, [...this.unconfirmedKeys]));
+    await this.commit(data, this.collectChanges(data, []));
   }
 
   /** Saves `data`, and moves every damaged value to its own key. */
   async saveAndRepair(data: AppData): Promise<void> {
-    const keys = [...this.unconfirmedKeys, ...this.damagedValues.keys()];
-    await this.commit(data, this.collectChanges(data, keys));
+    await this.commit(data, this.collectChanges(data, [...this.damagedValues.keys()]));
   }
 
   /** Atomically replaces everything with `data`, unloaded history and damaged values included. */
@@ -109,7 +112,15 @@ export class Repository {
     for (const key of keys) {
       if (isHistoryKey(key) || key.startsWith(DAMAGED_PREFIX)) changes.set(key, null);
     }
-    for (const [key, shard] of listChangedShards(null, data)) changes.set(key, encodeShard(shard));
+    let encodedLength = 0;
+    for (const [key, shard] of listChangedShards(null, data)) {
+      const text = encodeShard(shard);
+      changes.set(key, text);
+      encodedLength += text?.length ?? 0;
+      if (encodedLength < ENCODING_BATCH_LENGTH) continue;
+      encodedLength = 0;
+      await yieldToEventLoop();
+    }
     await this.commit(data, changes);
     this.unloadedKeys.clear();
   }
@@ -136,14 +147,9 @@ export class Repository {
   }
 
   private async commit(data: AppData, changes: StorageValues): Promise<void> {
-    if (this.unconfirmedKeys.size > 0) {
-      await recoverTransaction(this.storage, await this.storage.getAllKeys());
-    }
-    for (const key of changes.keys()) {
-      if (!key.startsWith(DAMAGED_PREFIX)) this.unconfirmedKeys.add(key);
-    }
-    await writeTransaction(this.storage, changes);
-    this.unconfirmedKeys.clear();
+    if (this.needsRecovery) await recoverTransaction(this.storage, await this.storage.getAllKeys());
+    this.needsRecovery = true;
+    this.needsRecovery = (await writeTransaction(this.storage, changes)) === 'committed';
     for (const key of changes.keys()) this.damagedValues.delete(key);
     this.savedData = data;
   }

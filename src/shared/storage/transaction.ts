@@ -32,27 +32,49 @@ async function applyChanges(
   if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
 }
 
+/** Stages `entries`, then writes the commit record. On a failure it discards both. */
+async function commitChanges(
+  storage: KeyValueStorage,
+  entries: [string, string][],
+  removedKeys: string[],
+): Promise<void> {
+  const writtenKeys = entries.map(([key]) => key);
+  const stagedEntries = entries.map(([key, value]): [string, string] => [getStagedKey(key), value]);
+  try {
+    await applyChanges(storage, stagedEntries, []);
+    await storage.multiSet([[COMMIT_KEY, JSON.stringify({ writtenKeys, removedKeys })]]);
+  } catch (error) {
+    await storage.multiRemove([COMMIT_KEY, ...writtenKeys.map(getStagedKey)]);
+    throw error;
+  }
+}
+
 /**
- * Writes all of `changes` or none, even if the process is killed. Several keys are first copied
- * to staged keys; the write of the commit record then makes `recoverTransaction` finish the rest.
- * After a rejection, call `recoverTransaction` before the next transaction.
+ * Stores all of `changes` or none, even if the process is killed. A rejection means none.
+ * Resolves to `committed` if they are stored under staged keys only: call `recoverTransaction`
+ * before the next transaction.
  */
 export async function writeTransaction(
   storage: KeyValueStorage,
   changes: StorageValues,
-): Promise<void> {
+): Promise<'applied' | 'committed'> {
   const entries = [...changes].filter((entry): entry is [string, string] => entry[1] !== null);
   const removedKeys = [...changes.keys()].filter((key) => changes.get(key) === null);
   for (const [key, value] of entries) assertReadableSize(key, value);
-  if (changes.size <= 1) return applyChanges(storage, entries, removedKeys);
+  if (changes.size <= 1) {
+    await applyChanges(storage, entries, removedKeys);
+    return 'applied';
+  }
 
-  const writtenKeys = entries.map(([key]) => key);
-  const stagedEntries = entries.map(([key, value]): [string, string] => [getStagedKey(key), value]);
-  await applyChanges(storage, stagedEntries, []);
-  await storage.multiSet([[COMMIT_KEY, JSON.stringify({ writtenKeys, removedKeys })]]);
-  await applyChanges(storage, entries, removedKeys);
-  await storage.multiRemove([COMMIT_KEY]);
-  await applyChanges(storage, [], writtenKeys.map(getStagedKey));
+  await commitChanges(storage, entries, removedKeys);
+  try {
+    await applyChanges(storage, entries, removedKeys);
+    await storage.multiRemove([COMMIT_KEY]);
+    await applyChanges(storage, [], entries.map(([key]) => getStagedKey(key)));
+    return 'applied';
+  } catch {
+    return 'committed';
+  }
 }
 
 async function replayCommit(storage: KeyValueStorage): Promise<void> {

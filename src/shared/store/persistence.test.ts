@@ -236,8 +236,9 @@ test('a value too large to read back is refused, and the previous data stays', a
   const app = await launchOn(storage);
   const sessions = Array.from({ length: 10_000 }, () => buildSession());
 
-  const isReplaced = await app.actions.replaceData(buildData({ sessions }));
+  const replacement = app.actions.replaceData(buildData({ sessions }));
+  await flushAsyncWork(SECOND_MS);
 
-  expect(isReplaced).toBe(false);
+  expect(await replacement).toBe(false);
   expect(await readTitles(storage)).toEqual([task.title]);
 });

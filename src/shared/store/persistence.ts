@@ -1,16 +1,13 @@
 import type { AppData } from '@/domain/appData';
 import { shiftMonth, toMonthKey } from '@/domain/dateKey';
 import { SECOND_MS } from '@/domain/time';
+import { yieldToEventLoop } from '@/shared/async/yieldToEventLoop';
 import { NewerFormatError, type Repository } from '@/shared/storage/repository';
 import type { HistoryShard } from '@/shared/storage/shards';
 
 import type { AppStore } from './appState';
 
 const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** Connects the store to the repository, and runs the repository's operations in order. */
 export function createPersistence(store: AppStore, repository: Repository) {
@@ -119,15 +116,12 @@ export function createPersistence(store: AppStore, repository: Repository) {
   /** Stores `data` in place of everything, then calls `onStored`. On a failure nothing changes. */
   async function replaceStoredData(data: AppData, onStored: () => void): Promise<boolean> {
     if (!(await loadHistory())) return false;
-    const isStored = await enqueue(async () => {
+    return enqueue(async () => {
       await repository.replace(data);
-      store.setState({ hasSkippedRecords: false });
+      store.setState({ hasSkippedRecords: false, hasUnsavedChanges: false });
       onStored();
       return true;
     }).catch(() => false);
-    // After a failure this reverts a replacement that was committed but not fully applied.
-    await saveChanges();
-    return isStored;
   }
 
   return { loadRecentData, loadHistory, saveChanges, dismissSkippedRecords, replaceStoredData };

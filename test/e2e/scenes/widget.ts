@@ -6,7 +6,7 @@ export const widgetScenes: Scene[] = [
     name: 'crash-recovery',
     prepare: async (page, { t }) => {
       await pressPanelButton(page, 'Cause render error');
-      await getControl(page, t('widget.crashAction')).waitFor();
+      await getControl(page, t('common.crashAction')).waitFor();
     },
   },
 ];

@@ -14,8 +14,8 @@ import { GroupHeading } from '@/shared/components/GroupHeading';
 import { ListRow } from '@/shared/components/ListRow';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useAppState, useSetting } from '@/shared/store/RuntimeContext';
+import { routes } from '@/shared/navigation/routes';
 
-import { planRoutes } from '../planRoutes';
 import { AgendaRow } from './AgendaRow';
 
 /** The list is not virtualized, since unmounting a row would end its drag. It grows on request. */
@@ -48,7 +48,7 @@ export function Agenda({ page }: { page: CalendarPage }) {
     page.view === 'year' ? toMonthKey(page.date) < toMonthKey(today) : page.date < today;
   const planAction = {
     label: t('plan.planSession'),
-    onPress: () => router.navigate(planRoutes.newSession(page.date < today ? today : page.date)),
+    onPress: () => router.navigate(routes.newPlannedSession(page.date < today ? today : page.date)),
   };
 
   const emptyRow = <EmptyRow onPlan={isPast ? undefined : planAction.onPress} />;

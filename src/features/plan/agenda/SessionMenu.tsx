@@ -16,7 +16,6 @@ import { routes } from '@/shared/navigation/routes';
 import { useOverlays } from '@/shared/overlays/OverlayContext';
 import { useActions } from '@/shared/store/RuntimeContext';
 
-import { planRoutes } from '../planRoutes';
 
 interface SessionMenuProps {
   session: PlannedSession;
@@ -58,7 +57,7 @@ export function SessionMenu({ session, title, onMove, onClose }: SessionMenuProp
         <ListRow
           icon={Pencil}
           label={t('plan.editSession')}
-          onPress={createPressHandler(() => router.navigate(planRoutes.editSession(session.id)))}
+          onPress={createPressHandler(() => router.navigate(routes.editPlannedSession(session.id)))}
         />
         <ListRow
           icon={ListChecks}

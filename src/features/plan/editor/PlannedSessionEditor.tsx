@@ -15,8 +15,8 @@ import { StackScreen } from '@/shared/layouts/StackScreen';
 import { goBack } from '@/shared/navigation/goBack';
 import { useOverlays } from '@/shared/overlays/OverlayContext';
 import { useActions, useAppState, useTask } from '@/shared/store/RuntimeContext';
+import { routes } from '@/shared/navigation/routes';
 
-import { planRoutes } from '../planRoutes';
 import { DateField } from './DateField';
 import { TaskChooser } from './TaskChooser';
 import { TaskOption } from './TaskOption';
@@ -58,7 +58,7 @@ export function PlannedSessionEditor({ title, initialSession }: PlannedSessionEd
       message: t('plan.saved', { date: formatDate(date, 'weekdayDayMonth') }),
     });
     disableDiscardGuard();
-    router.dismissTo(planRoutes.calendar(date));
+    router.dismissTo(routes.planOnDate(date));
   }
 
   if (isChoosingTask || task?.status !== 'open') {

@@ -5,7 +5,7 @@ import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { NotFoundScreen } from '@/shared/layouts/NotFoundScreen';
 import { useAppState, useServices, useSetting } from '@/shared/store/RuntimeContext';
 
-import { useDateParam } from '../planRoutes';
+import { useDateParam } from '../useDateParam';
 import { PlannedSessionEditor } from './PlannedSessionEditor';
 
 export function NewPlannedSessionScreen() {

@@ -8,10 +8,10 @@ import { CARD_CLASSES } from '@/shared/components/Card';
 import { PressTarget } from '@/shared/components/PressTarget';
 import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { routes } from '@/shared/navigation/routes';
 
 import { BadgeMedal } from './BadgeMedal';
 import { useBadges } from './useBadges';
-import { progressRoutes } from '../progressRoutes';
 
 const FEATURED_BADGE_COUNT = 4;
 
@@ -27,7 +27,7 @@ export function FeaturedBadgesCard() {
     <PressTarget
       aria-label={t('progress.labelledValue', { label, value })}
       feedback="dim"
-      onPress={() => router.navigate(progressRoutes.badges)}
+      onPress={() => router.navigate(routes.badges)}
       className={`${CARD_CLASSES} gap-3 py-4`}
     >
       <View className="flex-row items-center gap-1 pe-3 ps-4">

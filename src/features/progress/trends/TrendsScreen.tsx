@@ -78,10 +78,8 @@ function TrendsContent() {
   const isLimited = useAppState(
     ({ data, today }) => getEarliestVisibleDate(data.settings, today) !== null,
   );
-  // The free period is within the months that the launch loads.
-  if (isLimited) return <RecentTrends />;
   if (historyStatus === 'loading') return <LoadingState />;
-  if (historyStatus === 'ready') return <AllTimeTrends />;
+  if (historyStatus === 'ready') return isLimited ? <RecentTrends /> : <AllTimeTrends />;
   return (
     <EmptyState
       icon={TriangleAlert}

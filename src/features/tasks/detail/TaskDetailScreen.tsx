@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { FlatList } from 'react-native';
 
@@ -7,14 +7,13 @@ import { HistoryHeader, HistoryRow } from '@/features/history/HistoryTable';
 import { useTaskSessions } from '@/features/history/useTaskSessions';
 import { IconButton } from '@/shared/components/IconButton';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
-import { NotFoundScreen } from '@/shared/layouts/NotFoundScreen';
 import { STACK_CONTENT_STYLE, StackFrame } from '@/shared/layouts/StackScreen';
 import { routes } from '@/shared/navigation/routes';
-import { useTask } from '@/shared/store/RuntimeContext';
 
 import { TaskMainAction, TaskStatusActions } from './TaskActions';
 import { NotesSection, PlannedSection, SubtaskSection, TaskHeading } from './TaskSections';
 import { TimeSpentCard } from './TimeSpentCard';
+import { RouteTaskGate } from '../RouteTaskGate';
 
 function TaskDetail({ task }: { task: Task }) {
   const { t } = useLocalizer();
@@ -57,6 +56,5 @@ function TaskDetail({ task }: { task: Task }) {
 }
 
 export function TaskDetailScreen() {
-  const task = useTask(useLocalSearchParams<{ id: string }>().id);
-  return task ? <TaskDetail task={task} /> : <NotFoundScreen />;
+  return <RouteTaskGate screen={TaskDetail} />;
 }

@@ -90,7 +90,7 @@ export function PlannedSection({ task }: SectionProps) {
       <GroupHeading title={t('projects.plannedSessions')} />
       <RowGroup>
         {sortByScheduledDate(plannedSessions).map((plannedSession) => (
-          <PlannedSessionRow key={plannedSession.id} plannedSession={plannedSession} />
+          <PlannedSessionRow heading="date" key={plannedSession.id} plannedSession={plannedSession} />
         ))}
       </RowGroup>
     </>

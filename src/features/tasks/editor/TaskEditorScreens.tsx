@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import type { Task } from '@/domain/schemas/task';
+import { PendingHistoryScreen } from '@/features/history/PendingHistory';
 import { NotFoundScreen } from '@/shared/layouts/NotFoundScreen';
-import { useTask } from '@/shared/store/RuntimeContext';
+import { useAppState, useTask } from '@/shared/store/RuntimeContext';
 
 import { TaskEditor } from './TaskEditor';
 
@@ -12,9 +14,14 @@ export function NewTaskScreen() {
   return <TaskEditor initialProjectId={projectId} />;
 }
 
-export function EditTaskScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+function StoredTaskEditor({ initialTask }: { initialTask: Task | undefined }) {
   // Read once, so that the form stays on screen while it closes after Delete.
-  const [task] = useState(useTask(id));
+  const [task] = useState(initialTask);
   return task ? <TaskEditor task={task} /> : <NotFoundScreen />;
+}
+
+export function EditTaskScreen() {
+  const task = useTask(useLocalSearchParams<{ id: string }>().id);
+  const isHistoryLoaded = useAppState((state) => state.historyStatus === 'ready');
+  return task || isHistoryLoaded ? <StoredTaskEditor initialTask={task} /> : <PendingHistoryScreen />;
 }

@@ -7,6 +7,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { TaskStatus } from '@/domain/schemas/task';
 import { hasTasks } from '@/domain/tasks/taskBuckets';
 import { listTasksByStatus } from '@/domain/tasks/taskFilter';
+import { PendingHistory } from '@/features/history/PendingHistory';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useAppState } from '@/shared/store/RuntimeContext';
@@ -27,10 +28,12 @@ interface EmptyTaskListProps {
 /** Says why the list for `status` has no rows. */
 export function EmptyTaskList({ status, onClearFilters }: EmptyTaskListProps) {
   const { t } = useLocalizer();
-  const reason = useAppState(({ data: { taskBuckets } }) => {
+  const reason = useAppState(({ data: { taskBuckets }, historyStatus }) => {
+    if (historyStatus !== 'ready') return 'pending';
     if (!hasTasks(taskBuckets)) return 'noTasks';
     return listTasksByStatus(taskBuckets, status).length > 0 ? 'noMatch' : status;
   });
+  if (reason === 'pending') return <PendingHistory />;
   const clearAction = { label: t('tasks.clearFilters'), onPress: onClearFilters };
   return (
     <EmptyState

@@ -44,6 +44,9 @@ export const commonMessages = defineMessages({
     notFoundTitle: 'Nothing here',
     notFoundMessage: 'This link leads to something that was deleted or never existed.',
     goToToday: 'Go to Today',
+    crashTitle: 'Something went wrong',
+    crashMessage: 'Your tasks and history are safe, and a running session keeps counting.',
+    crashAction: 'Try again',
     loadFailedTitle: 'Your data could not be opened',
     loadFailedMessage:
       'Nothing has been changed. Check that your phone has free space, then try again.',
@@ -97,6 +100,10 @@ export const commonMessages = defineMessages({
     notFoundTitle: 'Introuvable',
     notFoundMessage: 'Ce lien mène à un élément qui a été supprimé ou qui n’a jamais existé.',
     goToToday: 'Revenir à l’accueil',
+    crashTitle: 'Un problème est survenu',
+    crashMessage:
+      'Vos tâches et votre historique sont intacts, et toute session en cours continue.',
+    crashAction: 'Réessayer',
     loadFailedTitle: 'Impossible d’ouvrir vos données',
     loadFailedMessage:
       'Rien n’a été modifié. Vérifiez qu’il reste de l’espace sur votre téléphone, puis réessayez.',
@@ -173,6 +180,9 @@ export const commonMessages = defineMessages({
     notFoundTitle: 'لا شيء هنا',
     notFoundMessage: 'يؤدي هذا الرابط إلى عنصر محذوف أو غير موجود.',
     goToToday: 'الانتقال إلى اليوم',
+    crashTitle: 'حدث خطأ ما',
+    crashMessage: 'مهامك وسجلّك في أمان، وأي جلسة جارية يستمر احتساب وقتها.',
+    crashAction: 'إعادة المحاولة',
     loadFailedTitle: 'تعذّر فتح بياناتك',
     loadFailedMessage: 'لم يتغير شيء. تأكد من وجود مساحة فارغة على هاتفك ثم أعد المحاولة.',
     newerFormatTitle: 'حدّث Ringlow',

@@ -12,9 +12,6 @@ export const widgetMessages = defineMessages({
     endedDetails: 'Tap to continue',
     breakUntil: 'Back at %{time}',
     timeLeft: '%{time} left',
-    crashTitle: 'Something went wrong',
-    crashMessage: 'Your tasks and history are safe, and a running session keeps counting.',
-    crashAction: 'Try again',
   },
   fr: {
     appName: 'Ringlow',
@@ -27,10 +24,6 @@ export const widgetMessages = defineMessages({
     endedDetails: 'Touchez pour continuer',
     breakUntil: 'Reprise à %{time}',
     timeLeft: 'Il reste %{time}',
-    crashTitle: 'Un problème est survenu',
-    crashMessage:
-      'Vos tâches et votre historique sont intacts, et toute session en cours continue.',
-    crashAction: 'Réessayer',
   },
   ar: {
     appName: 'Ringlow',
@@ -43,8 +36,5 @@ export const widgetMessages = defineMessages({
     endedDetails: 'اضغط للمتابعة',
     breakUntil: 'العودة في %{time}',
     timeLeft: 'المتبقي %{time}',
-    crashTitle: 'حدث خطأ ما',
-    crashMessage: 'مهامك وسجلّك في أمان، وأي جلسة جارية يستمر احتساب وقتها.',
-    crashAction: 'إعادة المحاولة',
   },
 });

@@ -25,7 +25,7 @@ function SwitchableAdSlot() {
   return adContent === 'promotion' ? <ProPromotion /> : <AdPlaceholder />;
 }
 
-export const previewUpgradeServices = {
+export const fakeUpgradeServices = {
   billing: createFakeBilling(useUpgradeSwitches),
   AdSlot: SwitchableAdSlot,
 };

@@ -1,1 +1,0 @@
-export const progressRoutes = { badges: '/badges', trends: '/trends' };
