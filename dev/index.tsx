@@ -1,15 +1,16 @@
 import '@expo/metro-runtime';
 
+import { registerRootComponent } from 'expo';
+import { use } from 'react';
+import { Platform, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
 import { AppRoot } from '@/root/AppRoot';
 import { registerAlertHandlers } from '@/root/registerAlertHandlers';
 import { registerWidgetHandlers } from '@/root/registerWidgetHandlers';
 import { startRuntime } from '@/root/startRuntime';
 import { createRuntime } from '@/shared/store/runtime';
 import { RuntimeContext } from '@/shared/store/RuntimeContext';
-import { registerRootComponent } from 'expo';
-import { use } from 'react';
-import { Platform, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useDevSettings } from './devSettings';
 import { DeveloperPanel } from './panel/DeveloperPanel';

@@ -1,9 +1,10 @@
-import { PickerCard } from '@/shared/overlays/PickerCard';
-import type { DateTimePickerProps } from '@/shared/services/dateTimePicker';
-import { useColorMode, usePalette } from '@/shared/theme/ThemeScope';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { useState } from 'react';
+
+import { PickerCard } from '@/shared/overlays/PickerCard';
+import type { DateTimePickerProps } from '@/shared/services/dateTimePicker';
+import { useColorMode, usePalette } from '@/shared/theme/ThemeScope';
 
 const INPUT_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 

@@ -1,5 +1,6 @@
-import type { Billing, Offer } from '@/shared/services/billing';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Billing, Offer } from '@/shared/services/billing';
 
 const FAKE_OFFER: Offer = { price: '€2.99', period: { unit: 'month', count: 1 } };
 

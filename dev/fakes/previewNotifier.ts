@@ -1,3 +1,5 @@
+import { create } from 'zustand';
+
 import type {
   CountdownContent,
   NotificationPermission,
@@ -5,7 +7,6 @@ import type {
   TapTarget,
 } from '@/shared/services/notifier';
 import { createTapBuffer } from '@/shared/services/tapBuffer';
-import { create } from 'zustand';
 
 const STORAGE_KEY = 'ringlow-dev/notification-permission';
 

@@ -1,7 +1,8 @@
-import { ProPromotion } from '@/features/upgrade/ProPromotion';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { ProPromotion } from '@/features/upgrade/ProPromotion';
 
 import { AdPlaceholder } from './AdPlaceholder';
 import { createFakeBilling, INITIAL_BILLING_STATE, type FakeBillingState } from './billing';

@@ -1,6 +1,7 @@
+import { Platform } from 'react-native';
+
 import { handleNotifierEvent } from '@/features/notifications/handleNotifierEvent';
 import { useRuntime } from '@/shared/store/RuntimeContext';
-import { Platform } from 'react-native';
 
 import { PanelButton, PanelChoice, PanelRow } from './PanelControls';
 import {

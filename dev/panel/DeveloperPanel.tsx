@@ -1,8 +1,9 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { useClockValue } from '@/shared/hooks/useClockValue';
 import { useState } from 'react';
 import { Pressable, ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { useClockValue } from '@/shared/hooks/useClockValue';
 
 import { AlertControls } from './AlertControls';
 import { DataControls } from './DataControls';

@@ -1,10 +1,6 @@
 import { PanelButton, PanelChoice, PanelRow } from './PanelControls';
 import { BILLING_OUTCOMES } from '../fakes/billing';
-import {
-  AD_CONTENTS,
-  fakeUpgradeServices,
-  useUpgradeSwitches,
-} from '../fakes/upgradeServices';
+import { AD_CONTENTS, fakeUpgradeServices, useUpgradeSwitches } from '../fakes/upgradeServices';
 
 /** The switches of the fake store. */
 export function UpgradeControls() {

@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
+import { Text } from 'react-native';
+
 import { SECOND_MS } from '@/domain/time';
 import { getWidgetContext } from '@/features/widget/widgetContext';
 import { createWidgetSnapshot } from '@/features/widget/widgetSnapshot';
 import { useAppState, useRuntime } from '@/shared/store/RuntimeContext';
-import { router } from 'expo-router';
-import { Text } from 'react-native';
 
 import { PanelButton, PanelRow } from './PanelControls';
 

@@ -1,7 +1,8 @@
+import { Asset } from 'expo-asset';
+
 import { deviceVisibility } from '@/root/services/appVisibility';
 import type { AlertServices } from '@/shared/services/alertServices';
 import type { AppVisibility } from '@/shared/services/appVisibility';
-import { Asset } from 'expo-asset';
 
 import { createPreviewNotifier, usePreviewNotifications } from '../fakes/previewNotifier';
 

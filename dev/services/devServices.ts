@@ -1,9 +1,10 @@
+import { Platform } from 'react-native';
+
 import { createCoreServices } from '@/root/services/coreServices';
 import { DeviceDateTimePicker } from '@/root/services/DeviceDateTimePicker';
 import { playDeviceHaptic } from '@/root/services/haptics';
 import { createDeviceLayoutDirection } from '@/root/services/layoutDirection';
 import type { Services } from '@/shared/services/services';
-import { Platform } from 'react-native';
 
 import { createDevAlertServices } from './alertServices';
 import { createDevFileServices } from './fileServices';

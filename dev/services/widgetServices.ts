@@ -1,7 +1,6 @@
 import type * as DevicePublishers from '@/root/services/widgets/devicePublishers';
 import type { WidgetPublishers, WidgetServices } from '@/shared/services/widgetServices';
 
-
 /** A browser has no widgets. The developer panel shows the current snapshot instead. */
 const PREVIEW_PUBLISHERS: WidgetPublishers = {
   publishWidget: async () => undefined,

@@ -40,7 +40,11 @@ const getSearchText = memoizeByReference(({ title, notes, subtasks }: Task) =>
 
 /** Orders by completion time, latest first, then by creation order, newest first. */
 function compareByRecency(first: Task, second: Task): number {
-  return (second.completedAtMs ?? 0) - (first.completedAtMs ?? 0) || second.createdAtMs - first.createdAtMs || second.sortKey - first.sortKey;
+  return (
+    (second.completedAtMs ?? 0) - (first.completedAtMs ?? 0) ||
+    second.createdAtMs - first.createdAtMs ||
+    second.sortKey - first.sortKey
+  );
 }
 
 function createSortedLister(status: TaskStatus) {

@@ -1,5 +1,4 @@
 import { memoizeByReference } from '../memoize';
-import type { Timer } from '../schemas/timer';
 import {
   getBreakDurationMs,
   getBreakRemainingMs,
@@ -7,6 +6,7 @@ import {
   getRemainingMs,
   getScheduledEndMs,
 } from './sessionTime';
+import type { Timer } from '../schemas/timer';
 
 /** A session or a break, as the ring and the clock need it. */
 export interface Countdown {

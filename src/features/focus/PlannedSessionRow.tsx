@@ -20,7 +20,10 @@ interface PlannedSessionRowProps {
 }
 
 /** A planned session that can be started in one tap, or removed with Undo. */
-export const PlannedSessionRow = memo(function PlannedSessionRow({ plannedSession, heading = 'title' }: PlannedSessionRowProps) {
+export const PlannedSessionRow = memo(function PlannedSessionRow({
+  plannedSession,
+  heading = 'title',
+}: PlannedSessionRowProps) {
   const { t, formatMinutes, formatRelativeDate, joinDetails } = useLocalizer();
   const { removePlannedSession, restorePlannedSession } = useActions();
   const { showToast } = useOverlays();

@@ -62,8 +62,7 @@ interface HistoryHeaderProps {
 export function HistoryHeader({ taskId, sessions }: HistoryHeaderProps) {
   const { t } = useLocalizer();
   const hasColumns = useHasColumns();
-  const openSessionLog = () =>
-    router.navigate(routes.logSession(taskId));
+  const openSessionLog = () => router.navigate(routes.logSession(taskId));
   return (
     <>
       <GroupHeading

@@ -15,7 +15,14 @@ import { OverlayProvider } from '@/shared/overlays/OverlayProvider';
 import { useColorMode, usePalette } from '@/shared/theme/ThemeScope';
 
 /** These screens slide up. None is a native modal, which would cover sheets and toasts on iOS. */
-const SLIDE_UP_ROUTES = ['focus', 'upgrade', 'task/new', 'project/new', 'task/[id]/setup', 'task/[id]/session/new'];
+const SLIDE_UP_ROUTES = [
+  'focus',
+  'upgrade',
+  'task/new',
+  'project/new',
+  'task/[id]/setup',
+  'task/[id]/session/new',
+];
 
 export function RootStack() {
   const { background } = usePalette();

@@ -11,10 +11,10 @@ import { CARD_CLASSES } from '@/shared/components/Card';
 import { PressTarget } from '@/shared/components/PressTarget';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { CONTENT_COLUMN_STYLE } from '@/shared/layouts/tabLayout';
+import { routes } from '@/shared/navigation/routes';
 import { useRuntime } from '@/shared/store/RuntimeContext';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
 import { DURATION_MS, SHADOWS } from '@/shared/theme/tokens';
-import { routes } from '@/shared/navigation/routes';
 
 import { UnlockedBadgeRow } from './badges/UnlockedBadgeRow';
 

@@ -10,8 +10,8 @@ import {
 } from '@/domain/rewards/seasonalEvents';
 import { RowGroup } from '@/shared/components/Card';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
-import { useAppState } from '@/shared/store/RuntimeContext';
 import { routes } from '@/shared/navigation/routes';
+import { useAppState } from '@/shared/store/RuntimeContext';
 
 import { BADGE_STYLES } from './badges/badgeStyles';
 import { GoalRow } from './goals/GoalRow';

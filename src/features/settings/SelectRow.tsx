@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { RowGroup } from '@/shared/components/Card';
 import { CheckCircle } from '@/shared/components/CheckCircle';
 import { LIST_ROW_CLASSES, RowLabel, type RowLabelProps } from '@/shared/components/ListRow';
+import { ListRow } from '@/shared/components/ListRow';
 import { PressTarget } from '@/shared/components/PressTarget';
 import { Sheet } from '@/shared/components/Sheet';
 import { useHaptics } from '@/shared/hooks/useHaptics';
-
-import { ListRow } from '@/shared/components/ListRow';
 
 interface RadioRowProps extends RowLabelProps {
   isSelected: boolean;

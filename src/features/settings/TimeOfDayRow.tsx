@@ -1,8 +1,7 @@
 import type { RowLabelProps } from '@/shared/components/ListRow';
+import { ListRow } from '@/shared/components/ListRow';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useOverlays } from '@/shared/overlays/OverlayContext';
-
-import { ListRow } from '@/shared/components/ListRow';
 
 interface TimeOfDayRowProps extends RowLabelProps {
   minuteOfDay: number;

@@ -4,8 +4,8 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
-import type { Task } from '@/domain/schemas/task';
 import { hasUsedApp } from '@/domain/appData';
+import type { Task } from '@/domain/schemas/task';
 import { TodayGoals } from '@/features/progress/TodayGoals';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { IconButton } from '@/shared/components/IconButton';

@@ -5,6 +5,7 @@ import { hexColorSchema } from '@/domain/schemas/fields';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
+import { ColorSwatch } from '@/shared/components/ColorSwatch';
 import { GroupHeading } from '@/shared/components/GroupHeading';
 import { TextField } from '@/shared/components/TextField';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
@@ -15,7 +16,6 @@ import { goBack } from '@/shared/navigation/goBack';
 import { useActions, useSetting } from '@/shared/store/RuntimeContext';
 
 import { AccentPreview } from './AccentPreview';
-import { ColorSwatch } from '@/shared/components/ColorSwatch';
 
 const SUGGESTED_COLORS = [
   { name: 'red', color: '#DC2626' },

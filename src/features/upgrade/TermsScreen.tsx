@@ -9,7 +9,6 @@ import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { StackScreen } from '@/shared/layouts/StackScreen';
 import { routes } from '@/shared/navigation/routes';
 
-
 const SECTION_NAMES = ['use', 'payment', 'renewal', 'refunds', 'lapse', 'data'] as const;
 
 export function TermsScreen() {

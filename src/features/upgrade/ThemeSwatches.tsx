@@ -6,17 +6,16 @@ import { View } from 'react-native';
 
 import { canUseTheme } from '@/domain/freeLimits';
 import { AppText } from '@/shared/components/AppText';
+import { ColorSwatch } from '@/shared/components/ColorSwatch';
 import { RowLabel } from '@/shared/components/ListRow';
 import { PressTarget } from '@/shared/components/PressTarget';
 import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { routes } from '@/shared/navigation/routes';
 import { useActions, useAppState, useSetting } from '@/shared/store/RuntimeContext';
 import { PRESET_THEME_IDS, PRESET_THEMES, resolveThemeId } from '@/shared/theme/accentThemes';
 import { useColorMode } from '@/shared/theme/ThemeScope';
-import { routes } from '@/shared/navigation/routes';
-
-import { ColorSwatch } from '@/shared/components/ColorSwatch';
 
 function CustomAccentRow({ isSelected }: { isSelected: boolean }) {
   const { t } = useLocalizer();

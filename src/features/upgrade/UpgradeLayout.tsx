@@ -18,9 +18,8 @@ import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { ScreenFooter, StackHeader } from '@/shared/layouts/StackScreen';
 import { CONTENT_COLUMN_STYLE } from '@/shared/layouts/tabLayout';
-import { useSetting } from '@/shared/store/RuntimeContext';
 import { routes } from '@/shared/navigation/routes';
-
+import { useSetting } from '@/shared/store/RuntimeContext';
 
 const BENEFITS = [
   { name: 'plan', icon: CalendarDays },

@@ -1,6 +1,6 @@
+import { hasUsedApp } from '@/domain/appData';
 import type { Energy } from '@/domain/schemas/fields';
 import type { Settings } from '@/domain/schemas/settings';
-import { hasUsedApp } from '@/domain/appData';
 import type { Task } from '@/domain/schemas/task';
 import { selectNextTask } from '@/domain/tasks/suggestions';
 import { isRtlLanguage } from '@/shared/i18n/textDirection';

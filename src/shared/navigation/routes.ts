@@ -22,10 +22,12 @@ export const routes = {
   editTask: (taskId: string) => `${getTaskPath(taskId)}/edit`,
   sessionSetup: (taskId: string) => `${getTaskPath(taskId)}/setup`,
   logSession: (taskId: string) => `${getTaskPath(taskId)}/session/new`,
-  correctSession: (taskId: string, sessionId: string) => `${getTaskPath(taskId)}/session/${encodeURIComponent(sessionId)}`,
+  correctSession: (taskId: string, sessionId: string) =>
+    `${getTaskPath(taskId)}/session/${encodeURIComponent(sessionId)}`,
   newProject: '/project/new',
   editProject: (projectId: string) => `/project/${encodeURIComponent(projectId)}`,
   planOnDate: (date: DateKey) => `/plan?date=${date}`,
   newPlannedSession: (date: DateKey) => `/planned-session/new?date=${date}`,
-  editPlannedSession: (plannedSessionId: string) => `/planned-session/${encodeURIComponent(plannedSessionId)}`,
+  editPlannedSession: (plannedSessionId: string) =>
+    `/planned-session/${encodeURIComponent(plannedSessionId)}`,
 };

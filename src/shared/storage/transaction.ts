@@ -70,7 +70,11 @@ export async function writeTransaction(
   try {
     await applyChanges(storage, entries, removedKeys);
     await storage.multiRemove([COMMIT_KEY]);
-    await applyChanges(storage, [], entries.map(([key]) => getStagedKey(key)));
+    await applyChanges(
+      storage,
+      [],
+      entries.map(([key]) => getStagedKey(key)),
+    );
     return 'applied';
   } catch {
     return 'committed';

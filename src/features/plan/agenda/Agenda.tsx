@@ -13,8 +13,8 @@ import { Card, RowGroup } from '@/shared/components/Card';
 import { GroupHeading } from '@/shared/components/GroupHeading';
 import { ListRow } from '@/shared/components/ListRow';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
-import { useAppState, useSetting } from '@/shared/store/RuntimeContext';
 import { routes } from '@/shared/navigation/routes';
+import { useAppState, useSetting } from '@/shared/store/RuntimeContext';
 
 import { AgendaRow } from './AgendaRow';
 

@@ -16,7 +16,6 @@ import { routes } from '@/shared/navigation/routes';
 import { useOverlays } from '@/shared/overlays/OverlayContext';
 import { useActions } from '@/shared/store/RuntimeContext';
 
-
 interface SessionMenuProps {
   session: PlannedSession;
   title: string;

@@ -13,9 +13,9 @@ import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { StackScreen } from '@/shared/layouts/StackScreen';
 import { goBack } from '@/shared/navigation/goBack';
+import { routes } from '@/shared/navigation/routes';
 import { useOverlays } from '@/shared/overlays/OverlayContext';
 import { useActions, useAppState, useTask } from '@/shared/store/RuntimeContext';
-import { routes } from '@/shared/navigation/routes';
 
 import { DateField } from './DateField';
 import { TaskChooser } from './TaskChooser';

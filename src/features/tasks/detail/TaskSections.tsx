@@ -90,7 +90,11 @@ export function PlannedSection({ task }: SectionProps) {
       <GroupHeading title={t('projects.plannedSessions')} />
       <RowGroup>
         {sortByScheduledDate(plannedSessions).map((plannedSession) => (
-          <PlannedSessionRow heading="date" key={plannedSession.id} plannedSession={plannedSession} />
+          <PlannedSessionRow
+            heading="date"
+            key={plannedSession.id}
+            plannedSession={plannedSession}
+          />
         ))}
       </RowGroup>
     </>

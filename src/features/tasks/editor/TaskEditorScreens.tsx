@@ -23,5 +23,9 @@ function StoredTaskEditor({ initialTask }: { initialTask: Task | undefined }) {
 export function EditTaskScreen() {
   const task = useTask(useLocalSearchParams<{ id: string }>().id);
   const isHistoryLoaded = useAppState((state) => state.historyStatus === 'ready');
-  return task || isHistoryLoaded ? <StoredTaskEditor initialTask={task} /> : <PendingHistoryScreen />;
+  return task || isHistoryLoaded ? (
+    <StoredTaskEditor initialTask={task} />
+  ) : (
+    <PendingHistoryScreen />
+  );
 }
