@@ -3,8 +3,8 @@ import { parse } from 'date-fns/parse';
 import { useState } from 'react';
 
 import { PickerCard } from '@/shared/overlays/PickerCard';
+import { useModalColorMode } from '@/shared/overlays/useModalColorMode';
 import type { DateTimePickerProps } from '@/shared/services/dateTimePicker';
-import { useColorMode, usePalette } from '@/shared/theme/ThemeScope';
 
 const INPUT_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
@@ -12,7 +12,6 @@ const INPUT_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 export function PreviewDateTimePicker(props: DateTimePickerProps) {
   const { mode, title, value, minimumDate, maximumDate, onClose } = props;
   const pattern = INPUT_PATTERNS[mode];
-  const palette = usePalette();
   const [text, setText] = useState(format(value, pattern));
   return (
     <PickerCard
@@ -33,9 +32,9 @@ export function PreviewDateTimePicker(props: DateTimePickerProps) {
           padding: 12,
           borderRadius: 12,
           font: '20px latin-medium',
-          color: palette.primary,
-          background: palette.track,
-          colorScheme: useColorMode(),
+          color: 'FieldText',
+          background: 'Field',
+          colorScheme: useModalColorMode(),
         }}
       />
     </PickerCard>

@@ -1,11 +1,13 @@
 import { clsx } from 'clsx';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Sun from 'lucide-react-native/icons/sun';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RunningTimerBar } from '@/features/focus/RunningTimerBar';
 import { AppText } from '@/shared/components/AppText';
@@ -14,6 +16,8 @@ import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
+import { applyOpacity } from '@/shared/theme/palette';
+import { usePalette } from '@/shared/theme/ThemeScope';
 import { SHADOWS } from '@/shared/theme/tokens';
 
 export const TABS = [
@@ -24,13 +28,27 @@ export const TABS = [
   { name: 'settings', icon: Settings2, labelKey: 'common.tabSettings' },
 ] as const;
 
+/** Fades the content out behind the bars, so that no text shows between or below them. */
+function ContentFade() {
+  const { background } = usePalette();
+  return (
+    <LinearGradient
+      pointerEvents="none"
+      colors={[applyOpacity(background, 0), background, background]}
+      locations={[0, 0.5, 1]}
+      style={[StyleSheet.absoluteFill, { top: -12 }]}
+    />
+  );
+}
+
 interface FloatingTabBarProps extends BottomTabBarProps {
   onHeightChange: (height: number) => void;
 }
 
-export function FloatingTabBar({ state, navigation, insets, onHeightChange }: FloatingTabBarProps) {
+export function FloatingTabBar({ state, navigation, onHeightChange }: FloatingTabBarProps) {
   const { t } = useLocalizer();
   const playHaptic = useHaptics();
+  const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
   const activeName = state.routes[state.index]?.name;
   return (
@@ -43,6 +61,7 @@ export function FloatingTabBar({ state, navigation, insets, onHeightChange }: Fl
       )}
       style={{ paddingBottom: Math.max(insets.bottom, 16) }}
     >
+      <ContentFade />
       <RunningTimerBar />
       <View
         role="tablist"

@@ -67,7 +67,6 @@ export function RescueSheet({ session, onClose }: RescueSheetProps) {
 
   return (
     <Sheet
-      colorMode="dark"
       title={t('rescue.title')}
       subtitle={joinDetails([
         elapsedMin > 0 && t('rescue.minutesSafe', { count: elapsedMin }),

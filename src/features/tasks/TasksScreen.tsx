@@ -54,7 +54,6 @@ export function TasksScreen() {
   /** Also resets the filters, which could hide the new task. */
   function openTaskEditor(): void {
     setFilter(INITIAL_FILTER);
-    setIsSearchOpen(false);
     router.navigate(routes.newTask);
   }
 
@@ -111,7 +110,7 @@ export function TasksScreen() {
           </CardSegment>
         )}
       />
-      <AddTaskButton onPress={openTaskEditor} />
+      {!isSearchOpen && <AddTaskButton onPress={openTaskEditor} />}
     </TabFrame>
   );
 }

@@ -103,10 +103,10 @@ describe.each(REFUSED_ACTIONS)('$name', ({ fields, runAction, expectedTitle }) =
 
   test('is allowed for an upgraded user', async () => {
     const data = buildData({ ...fields, settings: { isPro: true } });
-    const { actions, getData } = await launchRuntime({ data });
+    const { actions, getData } = await launchApp({ data });
     const dataBefore = getData();
 
-    runAction(actions);
+    act(() => void runAction(actions));
 
     expect(getData()).not.toBe(dataBefore);
   });

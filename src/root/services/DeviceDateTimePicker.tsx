@@ -4,8 +4,9 @@ import { Platform } from 'react-native';
 
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { PickerCard } from '@/shared/overlays/PickerCard';
+import { useModalColorMode } from '@/shared/overlays/useModalColorMode';
 import type { DateTimePickerProps } from '@/shared/services/dateTimePicker';
-import { useColorMode, usePalette } from '@/shared/theme/ThemeScope';
+import { usePalette } from '@/shared/theme/ThemeScope';
 
 function IosPicker({ mode, title, value, onClose, ...bounds }: DateTimePickerProps) {
   const { language, uses24HourClock } = useLocalizer();
@@ -17,7 +18,7 @@ function IosPicker({ mode, title, value, onClose, ...bounds }: DateTimePickerPro
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={selection}
         locale={`${language}@calendar=gregorian;hours=${uses24HourClock ? 'h23' : 'h12'}`}
-        themeVariant={useColorMode()}
+        themeVariant={useModalColorMode()}
         accentColor={usePalette().accent}
         onValueChange={(_, date) => setSelection(date)}
         {...bounds}

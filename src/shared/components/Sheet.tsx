@@ -12,8 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useOverlays } from '@/shared/overlays/OverlayContext';
-import type { ColorMode } from '@/shared/theme/accentThemes';
-import { ThemeScope, useColorMode } from '@/shared/theme/ThemeScope';
+import { useModalColorMode } from '@/shared/overlays/useModalColorMode';
+import { ThemeScope } from '@/shared/theme/ThemeScope';
 import { MAX_CONTENT_WIDTH } from '@/shared/theme/tokens';
 
 import { AppText } from './AppText';
@@ -42,21 +42,18 @@ interface SheetProps extends PropsWithChildren {
   subtitle?: string;
   /** Must unmount the sheet. Also called when another screen opens on top. */
   onClose: () => void;
-  /** Defaults to the user's colour mode. */
-  colorMode?: ColorMode;
 }
 
 /**
  * A bottom sheet that is open while it is mounted, and as high as its scrollable content.
  * Its children render in a portal at the root, outside the screen's own React contexts.
  */
-export function Sheet({ title, subtitle, onClose, colorMode, children }: SheetProps) {
+export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const { t } = useLocalizer();
   const { registerSheet } = useOverlays();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const userColorMode = useColorMode();
-  const surface = colorMode ?? userColorMode;
+  const surface = useModalColorMode();
   const isScreenFocused = useIsFocused();
   const sheetRef = useRef<BottomSheetModal>(null);
   const requestClose = useEffectEvent(onClose);

@@ -14,7 +14,7 @@ import { AppText } from './AppText';
 export function useInputStyle(value = ''): TextStyle {
   const { language } = useLocalizer();
   const script = language === 'ar' || containsArabic(value) ? 'arabic' : 'latin';
-  const { fontFamily, fontSize } = getTextStyle('body', script, 'medium');
+  const { fontFamily, fontSize } = getTextStyle('body', script, value ? 'medium' : 'regular');
   return {
     fontFamily,
     fontSize,

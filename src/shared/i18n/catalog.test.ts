@@ -72,3 +72,7 @@ describe.each(LANGUAGES)('the %s catalog', (language) => {
     expect(listTexts(language).filter(({ text }) => text.trim() === '')).toEqual([]);
   });
 });
+
+test('French text has no breakable space before double punctuation', () => {
+  expect(listTexts('fr').filter(({ text }) => / [?!:;»]|« /.test(text))).toEqual([]);
+});

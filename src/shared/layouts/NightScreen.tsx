@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useIsFocused } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useId, type PropsWithChildren } from 'react';
+import { useCallback, useId, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
+import { useOverlays } from '@/shared/overlays/OverlayContext';
 import { NIGHT_GRADIENT } from '@/shared/theme/palette';
 import { ThemeScope, usePalette } from '@/shared/theme/ThemeScope';
 
@@ -32,6 +33,15 @@ function NightBackground() {
 export function NightScreen({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const { setIsOverNightScreen } = useOverlays();
+
+  useFocusEffect(
+    useCallback(() => {
+      setIsOverNightScreen(true);
+      return () => setIsOverNightScreen(false);
+    }, [setIsOverNightScreen]),
+  );
+
   return (
     <ThemeScope surface="night" className="flex-1 overflow-hidden bg-background">
       {isFocused && <StatusBar style="light" />}

@@ -8,6 +8,8 @@ import { ThemedIcon } from '@/shared/components/ThemedIcon';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
 import { DURATION_MS } from '@/shared/theme/tokens';
 
+import { useModalColorMode } from './useModalColorMode';
+
 interface ModalCardProps extends PropsWithChildren {
   title: string;
   icon?: LucideIcon;
@@ -24,7 +26,10 @@ export function ModalCard({ title, icon, onCancel, children }: ModalCardProps) {
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <ThemeScope className="flex-1 items-center justify-center bg-black/60 px-4 py-16">
+      <ThemeScope
+        surface={useModalColorMode()}
+        className="flex-1 items-center justify-center bg-black/60 px-4 py-16"
+      >
         <Pressable
           aria-hidden
           accessible={false}

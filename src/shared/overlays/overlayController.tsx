@@ -20,6 +20,8 @@ interface OverlayState {
   openSheetCount: number;
   /** The height of the controls at the bottom of the screen that a toast must not cover. */
   toastOffset: number;
+  /** True while an always-dark screen is focused. Modals are then dark too. */
+  isOverNightScreen: boolean;
 }
 
 interface DatePickerOptions {
@@ -39,6 +41,7 @@ export function createOverlayController(DateTimePicker: DateTimePickerComponent)
     toast: null,
     openSheetCount: 0,
     toastOffset: 0,
+    isOverNightScreen: false,
   }));
   let lastId = 0;
 
@@ -103,6 +106,7 @@ export function createOverlayController(DateTimePicker: DateTimePickerComponent)
     registerSheet,
     showToast: (options: ToastOptions) => store.setState({ toast: { ...options, id: ++lastId } }),
     hideToast: () => store.setState({ toast: null }),
+    setIsOverNightScreen: (isOverNightScreen: boolean) => store.setState({ isOverNightScreen }),
     setToastOffset: (toastOffset: number) => store.setState({ toastOffset }),
   };
 }

@@ -1,4 +1,4 @@
-import { IBMPlexSansArabic_200ExtraLight } from '@expo-google-fonts/ibm-plex-sans-arabic/200ExtraLight';
+import { IBMPlexSansArabic_300Light } from '@expo-google-fonts/ibm-plex-sans-arabic/300Light';
 import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
 import { IBMPlexSansArabic_500Medium } from '@expo-google-fonts/ibm-plex-sans-arabic/500Medium';
 import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
@@ -17,7 +17,7 @@ export const FONT_ASSETS: Record<`${Script}-${FontWeight}`, number> = {
   'latin-medium': PlusJakartaSans_500Medium,
   'latin-semibold': PlusJakartaSans_600SemiBold,
   'latin-bold': PlusJakartaSans_700Bold,
-  'arabic-thin': IBMPlexSansArabic_200ExtraLight,
+  'arabic-thin': IBMPlexSansArabic_300Light,
   'arabic-regular': IBMPlexSansArabic_400Regular,
   'arabic-medium': IBMPlexSansArabic_500Medium,
   'arabic-semibold': IBMPlexSansArabic_600SemiBold,

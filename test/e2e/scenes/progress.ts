@@ -7,7 +7,7 @@ import { buildProject, buildSession, buildData, buildTask, NOW_MS } from '../../
 import { getControl } from '../preview';
 
 const PROGRESS_HEIGHT = 1700;
-const LONG_NAME = 'Renovation of the second floor, the attic and the back garden';
+const LONG_NAME = 'Renovation of the second floor, the attic and the garden';
 
 function withPro(data: AppData): AppData {
   return withSettings(data, { isPro: true });

@@ -202,7 +202,7 @@ export const backupMessages = defineMessages({
     deleteAll: 'حذف كل البيانات',
     deleteTitle: 'حذف كل البيانات؟',
     deleteSubtitle: 'لا يمكن التراجع عن ذلك.',
-    deleteMessage: 'ستُحذف أيضًا سلسلتك وشاراتك وإعداداتك. لا يلغي ذلك اشتراك Pro.',
+    deleteMessage: 'ستُحذف أيضًا سلسلتك وأوسمتك وإعداداتك. لا يلغي ذلك اشتراك Pro.',
     backUpFirst: 'نسخ احتياطي أولًا',
     deleteConfirm: 'حذف كل شيء',
     column_date: 'التاريخ',

@@ -101,7 +101,7 @@ export const planMessages = defineMessages({
     removeSession: 'Retirer du planning',
     startNow: 'Démarrer maintenant',
     task: 'Tâche',
-    changeTask: 'Changer de tâche : %{title}',
+    changeTask: 'Changer de tâche : %{title}',
     date: 'Date',
     alreadyPlanned: 'Déjà %{duration} au programme',
     nothingElsePlanned: 'Rien d’autre de prévu',

@@ -17,7 +17,7 @@ export const rescueMessages = defineMessages({
     pickDateLocked: 'With Ringlow Pro',
   },
   fr: {
-    title: 'L’attention s’échappe ?',
+    title: 'L’attention s’échappe ?',
     minutesSafe: {
       one: 'Votre première minute est acquise',
       other: 'Vos %{count} minutes sont acquises',
@@ -28,7 +28,7 @@ export const rescueMessages = defineMessages({
     },
     extend: 'Prolonger',
     extension: '+%{minutes} min',
-    extendBy: 'Prolonger : +%{minutes} min',
+    extendBy: 'Prolonger : +%{minutes} min',
     split: 'Scinder',
     splitHint: 'Arrêter et garder %{duration} pour plus tard aujourd’hui',
     reschedule: 'Reporter',

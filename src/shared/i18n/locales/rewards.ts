@@ -103,7 +103,7 @@ export const rewardsMessages = defineMessages({
     daysLeft: { one: 'Dernier jour', other: 'Encore %{count} jours' },
     levelUp: 'Niveau supérieur\u00A0!',
     levelReached: 'Vous atteignez le niveau %{level}',
-    xpToLevel: '%{xp} XP avant le niveau %{level}',
+    xpToLevel: 'Niveau %{level} dans %{xp} XP',
     badge_firstSession: 'Première lueur',
     badge_finisher: 'Finisseur',
     badge_weekStreak: 'Série de 7 jours',

@@ -252,9 +252,9 @@ export const tasksMessages = defineMessages({
     blankSubtaskError: 'سمِّ هذه المهمة الفرعية أو أزلها.',
     tooLongError: 'الحد الأقصى لعدد الأحرف هو %{max}.',
     deleteTitle: 'حذف هذه المهمة؟',
-    deleteMessage: 'ستُحذف «%{title}» مع سجل جلساتها. تبقى نقاطك وشاراتك وسلسلتك.',
+    deleteMessage: 'ستُحذف «%{title}» مع سجل جلساتها. تبقى نقاطك وأوسمتك وسلسلتك.',
     deleteActiveMessage:
-      'لمهمة «%{title}» جلسة جارية. حذفها يوقف المؤقت ويمحو سجلها. تبقى نقاطك وشاراتك وسلسلتك.',
+      'لمهمة «%{title}» جلسة جارية. حذفها يوقف المؤقت ويمحو سجلها. تبقى نقاطك وأوسمتك وسلسلتك.',
     archiveInstead: 'أرشفة بدل الحذف',
     deleted: 'حُذفت المهمة',
     status_done: 'منجزة',

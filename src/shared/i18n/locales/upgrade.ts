@@ -155,7 +155,7 @@ export const upgradeMessages = defineMessages({
     renewalTerms:
       'Facturé sur votre compte de la boutique. Renouvelé automatiquement, sauf résiliation au moins 24 h avant l’échéance.',
     activeTitle: 'Ringlow Pro est actif',
-    activeSubtitle: 'Tout est débloqué. Merci !',
+    activeSubtitle: 'Tout est débloqué. Merci !',
     activeTerms:
       'Renouvelé automatiquement jusqu’à résiliation. S’il prend fin, aucune donnée n’est supprimée.',
     continue: 'Continuer',
@@ -247,7 +247,7 @@ export const upgradeMessages = defineMessages({
       'Ringlow Pro est un abonnement vendu par votre boutique d’applications. Son prix et sa durée s’affichent avant votre confirmation, et le paiement est débité sur votre compte de la boutique. Ringlow n’a jamais accès à vos données de paiement.',
     termsHeading_renewal: 'Renouvellement et résiliation',
     termsText_renewal:
-      'L’abonnement se renouvelle automatiquement, sauf résiliation au moins 24 heures avant l’échéance. Résiliez dans la rubrique Abonnements de votre compte : vous gardez Pro jusqu’à la fin de la période payée. Supprimer l’application ou ses données ne résilie pas l’abonnement.',
+      'L’abonnement se renouvelle automatiquement, sauf résiliation au moins 24 heures avant l’échéance. Résiliez dans la rubrique Abonnements de votre compte : vous gardez Pro jusqu’à la fin de la période payée. Supprimer l’application ou ses données ne résilie pas l’abonnement.',
     termsHeading_refunds: 'Remboursements et changements de prix',
     termsText_refunds:
       'Votre boutique gère les remboursements selon ses propres règles et vous prévient avant toute hausse de prix. Un remboursement met fin à Pro.',
@@ -256,7 +256,7 @@ export const upgradeMessages = defineMessages({
       'Rien n’est supprimé. Vous pouvez toujours ouvrir et modifier vos tâches et vos projets. Les limites gratuites s’appliquent aux nouveaux, et un thème Pro laisse place au thème par défaut.',
     termsHeading_data: 'Vos données et vos droits',
     termsText_data:
-      'Ce que vous saisissez vous appartient et reste stocké sur votre appareil : pensez à le sauvegarder. Ringlow est fourni en l’état, et votre appareil peut retarder une alerte. Rien ici ne limite vos droits de consommateur.',
+      'Ce que vous saisissez vous appartient et reste stocké sur votre appareil : pensez à le sauvegarder. Ringlow est fourni en l’état, et votre appareil peut retarder une alerte. Rien ici ne limite vos droits de consommateur.',
   },
   ar: {
     proName: 'Ringlow Pro',
