@@ -17,6 +17,7 @@ const portableSettingsSchema = z.omit(settingsSchema, {
   isPro: true,
   proCheckedAt: true,
   hasSeenNotificationExplanation: true,
+  startLinkSequence: true,
 });
 
 /** The fields that are not record lists. The timer is absent: restoring it would earn XP. */
