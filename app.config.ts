@@ -11,7 +11,7 @@ const BRAND_BACKGROUND = '#0C1024';
 
 /** Equal to `WIDGET_NAME` in src/root/services/widgets/widgetName.ts. */
 const WIDGET_NAME = 'NextSession';
-const WIDGET_LABEL = 'Next session';
+const WIDGET_LABEL = 'Ringlow';
 const WIDGET_DESCRIPTION = 'Start your next best session, and see when it ends.';
 
 const iosWidgetOptions = {
@@ -58,6 +58,16 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  // react-native-android-widget stores the description under this resource name.
+  locales: {
+    fr: {
+      android: {
+        widget_nextsession_description:
+          'Lancez votre prochaine session et voyez quand elle se termine.',
+      },
+    },
+    ar: { android: { widget_nextsession_description: 'ابدأ جلستك التالية واعرف متى تنتهي.' } },
+  },
   ios: {
     bundleIdentifier: applicationId,
     supportsTablet: true,

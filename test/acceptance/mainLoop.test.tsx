@@ -1,9 +1,9 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { buildData, buildTask, NOW_MS } from '../builders';
-import { enterText, launchApp, pressControl } from '../launchApp';
+import { enterText, launchApp, pressControl, settleApp } from '../launchApp';
 
 function launchWithTask(options = {}) {
   return launchApp({ data: buildData({ tasks: [buildTask({ id: 'task' })] }), ...options });
@@ -52,6 +52,35 @@ test('check 4: finishing a 50/10 session at minute 10 abandons it without a stre
     { state: 'abandoned', plannedFocusMin: 50, actualFocusSec: 600 },
   ]);
   expect(app.getData().progress).toMatchObject({ xp: 10, streak: 0 });
+});
+
+test('check 4: the history shows 50 planned against 10 actual minutes', async () => {
+  const app = await launchWithTask();
+  await startFromToday(/^50\/10/);
+  await app.advanceClock(10 * MINUTE_MS);
+  await pressControl('Finish early');
+  await pressControl('Finish anyway');
+  await pressControl('Done');
+
+  await pressControl('Draft report');
+
+  const name = /planned 50 min, actual 10 min, Abandoned/;
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('a double tap on Start starts one session and opens Focus once', async () => {
+  const app = await launchWithTask({ path: '/task/task/setup' });
+  const startButton = screen.getByRole('button', { name: 'Start' });
+
+  act(() => {
+    fireEvent.press(startButton);
+    fireEvent.press(startButton);
+  });
+  await settleApp();
+  await pressControl('Close');
+
+  expect(app.getPathname()).toBe('/');
+  expect(screen.getAllByRole('timer')).toHaveLength(1);
 });
 
 test.each([
