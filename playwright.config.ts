@@ -6,6 +6,7 @@ import { findChromium } from './scripts/findChromium';
 const TIME_ZONE = 'America/New_York';
 process.env.TZ = TIME_ZONE;
 
+const executablePath = findChromium();
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 
 export default defineConfig({
@@ -16,14 +17,22 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${port}`,
+    actionTimeout: 30_000,
     locale: 'en-GB',
     timezoneId: TIME_ZONE,
     viewport: { width: 390, height: 868 },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'test/e2e', testMatch: 'screenshots.ts' },
+    {
+      name: 'benchmark',
+      testDir: 'benchmark',
+      testMatch: 'screens.ts',
+      timeout: 600_000,
+      use: { launchOptions: { executablePath, args: ['--js-flags=--jitless'] } },
+    },
   ],
   webServer: {
     command: `serve dev/dist --single --no-request-logging --no-clipboard --listen tcp://localhost:${port}`,
