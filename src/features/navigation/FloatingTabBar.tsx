@@ -54,7 +54,8 @@ export function FloatingTabBar({ state, navigation, onHeightChange }: FloatingTa
   return (
     <View
       pointerEvents="box-none"
-      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      // A hidden view can report a height of 0, which would render every tab again.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange(layout.height)}
       className={clsx(
         'absolute bottom-0 w-full max-w-content gap-2 self-center',
         isNarrow ? 'px-2' : 'px-4',

@@ -91,8 +91,8 @@ export function TasksScreen() {
       <FlatList
         data={tasks}
         keyExtractor={({ id }) => id}
-        initialNumToRender={12}
-        windowSize={7}
+        initialNumToRender={10}
+        windowSize={5}
         // Android would otherwise detach the search field when it scrolls out of view.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 
 import type { Task } from '@/domain/schemas/task';
-import { EnergyPicker } from '@/shared/components/EnergyPicker';
-import { GroupHeading } from '@/shared/components/GroupHeading';
 import { TextField } from '@/shared/components/TextField';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { goBack } from '@/shared/navigation/goBack';
 import { routes } from '@/shared/navigation/routes';
 
 import { SubtaskListField } from './SubtaskListField';
-import { DifficultyField, EstimateField, ProjectField } from './TaskFields';
+import { DifficultyField, EnergyField, EstimateField, ProjectField } from './TaskFields';
 import { useTaskForm } from './useTaskForm';
 import { EditorFrame } from '../forms/EditorFrame';
 import { useTaskDeletion } from '../useTaskDeletion';
@@ -28,6 +27,15 @@ export function TaskEditor({ task, initialProjectId }: TaskEditorProps) {
     initialProjectId,
   );
   const { values, setFieldValue } = form;
+  // The setters are stable, so that a keystroke does not render these fields.
+  const setters = useMemo(
+    () => ({
+      energy: (energy: Task['energy']) => setFieldValue('energy', energy),
+      difficulty: (difficulty: number) => setFieldValue('difficulty', difficulty),
+      projectId: (projectId: string | null) => setFieldValue('projectId', projectId),
+    }),
+    [setFieldValue],
+  );
 
   async function handleDelete(storedTask: Task): Promise<void> {
     const result = await requestDeletion(storedTask);
@@ -54,21 +62,10 @@ export function TaskEditor({ task, initialProjectId }: TaskEditorProps) {
         multiline
         {...getInputProps('notes')}
       />
-      <GroupHeading title={t('tasks.energy')} />
-      <EnergyPicker
-        label={t('tasks.energy')}
-        value={values.energy}
-        onChange={(energy) => setFieldValue('energy', energy)}
-      />
+      <EnergyField value={values.energy} onChange={setters.energy} />
       <EstimateField {...getInputProps('estimateMin')} />
-      <DifficultyField
-        value={values.difficulty}
-        onChange={(difficulty) => setFieldValue('difficulty', difficulty)}
-      />
-      <ProjectField
-        value={values.projectId}
-        onChange={(projectId) => setFieldValue('projectId', projectId)}
-      />
+      <DifficultyField value={values.difficulty} onChange={setters.difficulty} />
+      <ProjectField value={values.projectId} onChange={setters.projectId} />
       <SubtaskListField form={form} registerInput={registerInput} />
     </EditorFrame>
   );

@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { parseWholeNumber } from '@/domain/numbers';
+import type { Energy } from '@/domain/schemas/fields';
 import { findProject } from '@/domain/tasks/projects';
 import { AppText } from '@/shared/components/AppText';
 import { Chip } from '@/shared/components/Chip';
+import { EnergyPicker } from '@/shared/components/EnergyPicker';
 import { GroupHeading } from '@/shared/components/GroupHeading';
 import { SegmentPicker } from '@/shared/components/SegmentPicker';
 import { NumberField, type TextFieldProps } from '@/shared/components/TextField';
@@ -49,7 +52,20 @@ export function EstimateField(inputProps: EstimateFieldProps) {
   );
 }
 
-export function DifficultyField({ value, onChange }: FieldProps<number>) {
+export const EnergyField = memo(function EnergyField(props: FieldProps<Energy>) {
+  const label = useLocalizer().t('tasks.energy');
+  return (
+    <>
+      <GroupHeading title={label} />
+      <EnergyPicker label={label} {...props} />
+    </>
+  );
+});
+
+export const DifficultyField = memo(function DifficultyField({
+  value,
+  onChange,
+}: FieldProps<number>) {
   const { t, formatNumber } = useLocalizer();
   return (
     <>
@@ -70,9 +86,12 @@ export function DifficultyField({ value, onChange }: FieldProps<number>) {
       </View>
     </>
   );
-}
+});
 
-export function ProjectField({ value, onChange }: FieldProps<string | null>) {
+export const ProjectField = memo(function ProjectField({
+  value,
+  onChange,
+}: FieldProps<string | null>) {
   const { t } = useLocalizer();
   const projects = useAppState(({ data }) => data.projects);
   return (
@@ -106,4 +125,4 @@ export function ProjectField({ value, onChange }: FieldProps<string | null>) {
       </View>
     </>
   );
-}
+});
