@@ -1,6 +1,6 @@
 import { createEmptyData, type AppData } from '@/domain/appData';
 import { getDateKey, listDates, shiftDate, type DateKey } from '@/domain/dateKey';
-import type { Language } from '@/domain/schemas/settings';
+import type { LanguageCode } from '@/domain/schemas/settings';
 import type { Task } from '@/domain/schemas/task';
 import { createTaskBuckets } from '@/domain/tasks/taskBuckets';
 import { DAY_MS } from '@/domain/time';
@@ -8,7 +8,7 @@ import { DAY_MS } from '@/domain/time';
 import { createRandom } from './random';
 import { addHistory, createRandomSession, type SampleOptions } from './sampleHistory';
 
-type SampleText = Record<Language, string>;
+type SampleText = Record<LanguageCode, string>;
 
 interface SampleTask extends Partial<Omit<Task, 'title' | 'subtasks'>> {
   id: string;

@@ -7,7 +7,7 @@ import type { Session } from '@/domain/schemas/session';
 import type { Settings } from '@/domain/schemas/settings';
 import { listTasks } from '@/domain/tasks/taskBuckets';
 import { SECOND_MS } from '@/domain/time';
-import { PRESETS } from '@/domain/timer/presets';
+import { POMODORO_PRESETS } from '@/domain/timer/presets';
 
 import type { Random } from './random';
 
@@ -19,10 +19,10 @@ export interface SampleOptions {
 // A repeated entry is more likely.
 const START_HOURS = [8, 9, 9, 9, 10, 10, 10, 11, 14, 15, 15, 16, 17, 20];
 const WEIGHTED_PRESETS = [
-  ...Array(6).fill(PRESETS.classic),
-  PRESETS.steady,
-  PRESETS.steady,
-  PRESETS.deep,
+  ...Array(6).fill(POMODORO_PRESETS.classic),
+  POMODORO_PRESETS.steady,
+  POMODORO_PRESETS.steady,
+  POMODORO_PRESETS.deep,
 ];
 
 export function createRandomSession(random: Random, taskId: string, date: DateKey): Session {

@@ -42,7 +42,7 @@ export function listDates(start: DateKey, dayCount: number): DateKey[] {
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
-export function getWeekdayIndex(date: DateKey): number {
+function getWeekdayIndex(date: DateKey): number {
   return new Date(toUtcMs(date)).getUTCDay();
 }
 

@@ -28,7 +28,7 @@ export async function openStorageCopy(values: Map<string, string>, clock, create
 }
 
 /** Removes empty months, which are not stored. */
-export function normalizeData(data: AppData): AppData {
+function normalizeData(data: AppData): AppData {
   const months = Object.entries(data.sessionsByMonth).filter(([, sessions]) => sessions.length > 0);
   return { ...data, sessionsByMonth: Object.fromEntries(months) };
 }

@@ -80,13 +80,13 @@ const CASES = [
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-function open(values: Map<string, string>, minute = 20) {
+function openStorage(values: Map<string, string>, minute = 20) {
   return openStorageCopy(values, createFakeClock(NOW_MS + minute * MINUTE_MS), createIdSequence());
 }
 
 /** Runs an action on a storage that stops after `writeCount` writes. */
 async function runInterrupted({ data, name, parameters }, writeCount: number) {
-  const app = await open(new Map(toStoredEntries(data)));
+  const app = await openStorage(new Map(toStoredEntries(data)));
   app.storage.remainingWriteCount = writeCount;
   await runTimersUntil(app.actions[name](...parameters));
   await app.actions.saveChanges();
@@ -101,7 +101,7 @@ describe.each(CASES)('$name (case $#)', (testCase) => {
 
     for (let count = 0; count <= uninterrupted.storage.writtenKeys.length; count += 1) {
       const killed = await runInterrupted(testCase, count);
-      const relaunched = await open(killed.storage.values);
+      const relaunched = await openStorage(killed.storage.values);
 
       expect(expectedStates).toContainEqual(relaunched.getData());
     }
@@ -115,20 +115,20 @@ describe.each(CASES)('$name (case $#)', (testCase) => {
       app.storage.remainingWriteCount = Infinity;
       await app.actions.saveChanges();
 
-      expect((await open(app.storage.values)).getData()).toEqual(app.getData());
+      expect((await openStorage(app.storage.values)).getData()).toEqual(app.getData());
     }
   });
 });
 
 test('a kill after any write of a completion gives one session and its XP once', async () => {
   for (let count = 0, isSaved = false; !isSaved; count += 1) {
-    const app = await open(new Map(toStoredEntries(RUNNING)));
+    const app = await openStorage(new Map(toStoredEntries(RUNNING)));
     app.storage.remainingWriteCount = count;
     app.services.clock.advanceBy(10 * MINUTE_MS);
     app.actions.refreshTime();
     isSaved = await app.actions.saveChanges();
 
-    const data = (await open(app.storage.values, 60)).getData();
+    const data = (await openStorage(app.storage.values, 60)).getData();
 
     expect(data.sessionsByMonth['2027-01']).toHaveLength(2);
     expect(data.progress.xp).toBe(37);
@@ -140,11 +140,11 @@ test('a restore that stops at any write reports the outcome that a relaunch find
   const uninterrupted = await runInterrupted(testCase, Infinity);
 
   for (let count = 0; count < uninterrupted.storage.writtenKeys.length; count += 1) {
-    const app = await open(new Map(toStoredEntries(RUNNING)));
+    const app = await openStorage(new Map(toStoredEntries(RUNNING)));
     app.storage.remainingWriteCount = count;
     const isRestored = await runTimersUntil(app.actions.replaceData(BACKUP));
 
-    const relaunched = await open(app.storage.values);
+    const relaunched = await openStorage(app.storage.values);
 
     expect(relaunched.getData()).toEqual(isRestored ? uninterrupted.getData() : RUNNING);
   }

@@ -10,7 +10,7 @@ export function calculateSessionXp(session: Session, rewardedSubtaskCount: numbe
 }
 
 /** Returns the cumulative XP that `level` needs. */
-export function getLevelThreshold(level: number): number {
+function getLevelThreshold(level: number): number {
   return (100 * level * (level + 1)) / 2;
 }
 

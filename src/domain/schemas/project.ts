@@ -8,7 +8,7 @@ import {
   timestampSchema,
 } from './fields';
 
-export const PROJECT_NAME_MAX_LENGTH = 60;
+const PROJECT_NAME_MAX_LENGTH = 60;
 export const PLANNED_SESSIONS_RANGE = { min: 1, max: 100 };
 
 export const projectSchema = z.object({

@@ -52,7 +52,7 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
-export type Language = Settings['lang'];
+export type LanguageCode = Settings['lang'];
 export type WorkingStyle = Settings['workingStyle'];
 /** The settings that the user may change. Only a store reply changes the upgraded status. */
 export type Preferences = Omit<Settings, 'isPro' | 'proCheckedAt'>;

@@ -10,7 +10,7 @@ import {
 } from './fields';
 
 export const TITLE_MAX_LENGTH = 120;
-export const NOTES_MAX_LENGTH = 5000;
+const NOTES_MAX_LENGTH = 5000;
 export const SUBTASK_MAX_COUNT = 100;
 export const ESTIMATE_RANGE = { min: 5, max: 480 };
 export const DIFFICULTY_RANGE = { min: 1, max: 5 };

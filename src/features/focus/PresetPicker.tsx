@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { View } from 'react-native';
 
-import { PRESETS } from '@/domain/timer/presets';
+import { POMODORO_PRESETS } from '@/domain/timer/presets';
 import { AppText } from '@/shared/components/AppText';
 import { PressTarget } from '@/shared/components/PressTarget';
 import { NumberField } from '@/shared/components/TextField';
@@ -20,7 +20,7 @@ const TILE_ROWS = [
 function PresetTile({ name, draft }: { name: PresetDraft['choice']; draft: PresetDraft }) {
   const { t, formatNumber, formatPreset } = useLocalizer();
   const playHaptic = useHaptics();
-  const preset = name === 'custom' ? null : PRESETS[name];
+  const preset = name === 'custom' ? null : POMODORO_PRESETS[name];
   const caption = t(`focus.preset_${name}`);
   const isSelected = draft.choice === name;
   return (

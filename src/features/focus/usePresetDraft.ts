@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { createNumberFieldSchema } from '@/domain/schemas/fields';
 import { BREAK_RANGE, FOCUS_RANGE, type Preset } from '@/domain/schemas/session';
-import { findPresetName, PRESETS, type PresetName } from '@/domain/timer/presets';
+import { findPresetName, POMODORO_PRESETS, type PresetName } from '@/domain/timer/presets';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 
 const focusFieldSchema = createNumberFieldSchema(FOCUS_RANGE);
@@ -24,7 +24,7 @@ export function usePresetDraft(initialPreset: Preset) {
   return {
     choice,
     setChoice,
-    preset: choice === 'custom' ? customPreset : PRESETS[choice],
+    preset: choice === 'custom' ? customPreset : POMODORO_PRESETS[choice],
     focusField: {
       value: focusText,
       onChangeText: setFocusText,

@@ -14,7 +14,6 @@ import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useOverlays } from '@/shared/overlays/OverlayContext';
 import { useActions, useAppState, useSetting, useTask } from '@/shared/store/RuntimeContext';
 
-import { OutcomeLabel } from './OutcomeLabel';
 import { useSessionForm } from './useSessionForm';
 
 /** Corrects or deletes `session` if it `isStored`, and otherwise logs it. */
@@ -94,7 +93,7 @@ export function SessionEditor({ session, isStored }: { session: Session; isStore
           icon={Flag}
           label={t('history.outcome')}
           hint={t('history.outcomeHint')}
-          trailing={previewSession && <OutcomeLabel session={previewSession} />}
+          value={previewSession ? t(`history.outcome_${previewSession.outcome}`) : undefined}
         />
       </RowGroup>
       <AppText variant="caption" color="secondary" className="mt-2 px-1">

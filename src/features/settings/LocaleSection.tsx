@@ -4,7 +4,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import Languages from 'lucide-react-native/icons/languages';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 
-import { DAY_START_RANGE, LANGUAGES, type Language } from '@/domain/schemas/settings';
+import { DAY_START_RANGE, LANGUAGES, type LanguageCode } from '@/domain/schemas/settings';
 import { RowGroup } from '@/shared/components/Card';
 import { GroupHeading } from '@/shared/components/GroupHeading';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
@@ -14,7 +14,11 @@ import { listRangeValues } from './listRangeValues';
 import { SelectRow } from './SelectRow';
 
 /** Not translated, so that users can find their language in any interface. */
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français', ar: 'العربية' };
+const LANGUAGE_NAMES: Record<LanguageCode, string> = {
+  en: 'English',
+  fr: 'Français',
+  ar: 'العربية',
+};
 const DIGIT_SAMPLES = { arabicIndic: '١٢٣', latin: '123' };
 
 export function LocaleSection() {

@@ -1,6 +1,8 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import type { Energy } from '@/domain/schemas/fields';
+import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { usePalette } from '@/shared/theme/ThemeScope';
 
@@ -10,18 +12,29 @@ import { AppText } from './AppText';
 export function EnergyLabel({ energy, details }: { energy: Energy; details?: string }) {
   const { t } = useLocalizer();
   const palette = usePalette();
+  const isNarrow = useIsNarrow();
   return (
-    <View className="flex-row items-center gap-1">
+    <View className={clsx('flex-row items-center gap-x-1', isNarrow && 'flex-wrap')}>
       <View
         testID="energy-dot"
         className="h-2 w-2 rounded-full"
         style={{ backgroundColor: palette[energy] }}
       />
-      <AppText variant="caption" weight="semibold" color={energy}>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color={energy}
+        className={details ? 'me-1' : undefined}
+      >
         {t(`common.energy_${energy}`)}
       </AppText>
       {details ? (
-        <AppText variant="caption" color="secondary" numberOfLines={1} className="ms-1 shrink">
+        <AppText
+          variant="caption"
+          color="secondary"
+          numberOfLines={isNarrow ? 2 : 1}
+          className="shrink"
+        >
           {details}
         </AppText>
       ) : null}

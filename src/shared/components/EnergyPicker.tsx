@@ -47,6 +47,7 @@ export function EnergyPicker({ label, value, onChange }: EnergyPickerProps) {
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.5}
           >
             {t(`common.energy_${energy}`)}
           </AppText>

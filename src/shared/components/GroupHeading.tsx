@@ -12,7 +12,7 @@ interface GroupHeadingProps {
 export function GroupHeading({ title, action }: GroupHeadingProps) {
   return (
     <View className="min-h-11 flex-row items-end gap-3 px-1">
-      <AppText role="heading" variant="overline" color="secondary" className="flex-1 pb-2">
+      <AppText role="heading" variant="overline" color="secondary" className="flex-1 pb-2 pt-4">
         {title}
       </AppText>
       {action && (

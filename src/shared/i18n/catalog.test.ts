@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@/domain/schemas/settings';
+import { LANGUAGES, type LanguageCode } from '@/domain/schemas/settings';
 
 import { MESSAGE_CATALOG } from './catalog';
 
@@ -13,7 +13,7 @@ const PLURAL_FORMS = {
 /** These forms can spell out the number instead of printing `count`. */
 const FORMS_WITH_OPTIONAL_COUNT = ['zero', 'one', 'two'];
 
-function listMessages(language: Language): Record<string, Message> {
+function listMessages(language: LanguageCode): Record<string, Message> {
   return Object.fromEntries(
     Object.entries(MESSAGE_CATALOG).flatMap(([namespace, messages]) =>
       Object.entries(messages[language]).map(([key, message]) => [`${namespace}.${key}`, message]),
@@ -22,7 +22,7 @@ function listMessages(language: Language): Record<string, Message> {
 }
 
 /** Returns one entry per plain message and per plural form. */
-function listTexts(language: Language) {
+function listTexts(language: LanguageCode) {
   return Object.entries(listMessages(language)).flatMap(([key, message]) =>
     Object.entries(typeof message === 'string' ? { plain: message } : message).map(
       ([form, text]) => ({ key, form, text }),

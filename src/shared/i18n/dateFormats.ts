@@ -4,7 +4,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { fr } from 'date-fns/locale/fr';
 
 import { toLocalTime, type DateKey } from '@/domain/dateKey';
-import type { Language } from '@/domain/schemas/settings';
+import type { LanguageCode } from '@/domain/schemas/settings';
 
 const DATE_LOCALES = { en: enUS, fr, ar };
 
@@ -31,7 +31,7 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 const REFERENCE_DATE = '2001-01-10';
 
 export function createDateFormats(
-  language: Language,
+  language: LanguageCode,
   uses24HourClock: boolean,
   localizeDigits: (text: string) => string,
 ) {

@@ -2,7 +2,7 @@ import { I18n, useMakePlural as adaptPluralRule } from 'i18n-js';
 import { ar as arabicPluralRule, fr as frenchPluralRule } from 'make-plural';
 
 import { countDaysBetween, type DateKey } from '@/domain/dateKey';
-import type { Language, Settings } from '@/domain/schemas/settings';
+import type { LanguageCode, Settings } from '@/domain/schemas/settings';
 
 import { MESSAGE_CATALOG, type MessageKey, type MessageValues } from './catalog';
 import { createDateFormats } from './dateFormats';
@@ -11,7 +11,7 @@ import { isolateOppositeText, isRtlLanguage } from './textDirection';
 
 export type LocaleSettings = Pick<Settings, 'lang' | 'arabicDigits' | 'timeFormat'>;
 
-function createI18n(language: Language, formatNumber: (value: number) => string): I18n {
+function createI18n(language: LanguageCode, formatNumber: (value: number) => string): I18n {
   const namespaces = Object.entries(MESSAGE_CATALOG).map(([name, messages]) => [
     name,
     messages[language],

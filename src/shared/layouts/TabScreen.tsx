@@ -24,7 +24,13 @@ export function TabTitle({ title, caption, trailing }: TabTitleProps) {
             {caption}
           </AppText>
         ) : null}
-        <AppText role="heading" variant={variant} numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          role="heading"
+          variant={variant}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.5}
+        >
           {title}
         </AppText>
       </View>

@@ -52,11 +52,13 @@ export function createOverlayController(DateTimePicker: DateTimePickerComponent)
     store.getState().modal?.cancel();
     return new Promise((resolve) => {
       const id = ++lastId;
-      function close(value: Value | null): void {
+      function closeModal(value: Value | null): void {
         if (store.getState().modal?.id === id) store.setState({ modal: null });
         resolve(value);
       }
-      store.setState({ modal: { id, element: render(close), cancel: () => close(null) } });
+      store.setState({
+        modal: { id, element: render(closeModal), cancel: () => closeModal(null) },
+      });
     });
   }
 

@@ -5,18 +5,18 @@ export function createTapBuffer() {
   let listener: ((target: TapTarget) => void) | null = null;
   let bufferedTarget: TapTarget | null = null;
 
-  function publish(target: TapTarget): void {
+  function publishState(target: TapTarget): void {
     bufferedTarget = listener ? null : target;
     listener?.(target);
   }
 
   function subscribe(nextListener: (target: TapTarget) => void): () => void {
     listener = nextListener;
-    if (bufferedTarget) publish(bufferedTarget);
+    if (bufferedTarget) publishState(bufferedTarget);
     return () => {
       if (listener === nextListener) listener = null;
     };
   }
 
-  return { publish, subscribe };
+  return { publishState, subscribe };
 }

@@ -15,7 +15,7 @@ export function createPersistence(store: AppStore, repository: Repository) {
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
   let historyLoad: Promise<boolean> | null = null;
 
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = queue.then(operation);
     queue = result.catch(() => undefined);
     return result;
@@ -40,7 +40,7 @@ export function createPersistence(store: AppStore, repository: Repository) {
 
   /** Runs `write` on the latest data. Resolves to false on a failure, and schedules a retry. */
   function runWrite(write: (data: AppData) => Promise<void>): Promise<boolean> {
-    return enqueue(async () => {
+    return enqueueOperation(async () => {
       if (store.getState().loadStatus !== 'ready') return false;
       clearTimeout(retryTimeout);
       try {
@@ -67,7 +67,7 @@ export function createPersistence(store: AppStore, repository: Repository) {
 
   /** Reads the data that Today needs, and passes it to `onLoad`. Does nothing once it is loaded. */
   function loadRecentData(onLoad: (data: AppData) => void): Promise<void> {
-    return enqueue(async () => {
+    return enqueueOperation(async () => {
       const { loadStatus, data: defaults, today } = store.getState();
       if (loadStatus === 'ready') return;
       try {
@@ -93,9 +93,9 @@ export function createPersistence(store: AppStore, repository: Repository) {
       const shards: HistoryShard[] = [];
       for (const key of repository.listUnloadedKeys()) {
         await yieldToEventLoop();
-        shards.push(...(await enqueue(() => repository.readShards([key]))));
+        shards.push(...(await enqueueOperation(() => repository.readShards([key]))));
       }
-      await enqueue(async () => publishShards(shards));
+      await enqueueOperation(async () => publishShards(shards));
       store.setState({ historyStatus: 'ready' });
       return true;
     } catch {
@@ -116,7 +116,7 @@ export function createPersistence(store: AppStore, repository: Repository) {
   /** Stores `data` in place of everything, then calls `onStored`. On a failure nothing changes. */
   async function replaceStoredData(data: AppData, onStored: () => void): Promise<boolean> {
     if (!(await loadHistory())) return false;
-    return enqueue(async () => {
+    return enqueueOperation(async () => {
       await repository.replace(data);
       store.setState({ hasSkippedRecords: false, hasUnsavedChanges: false });
       onStored();

@@ -22,15 +22,15 @@ export function startTimeWatcher({ store, actions, services: { clock } }: Runtim
       ? Math.min((endMs ?? nowMs) - nowMs, RUNNING_POLL_INTERVAL_MS)
       : IDLE_POLL_INTERVAL_MS;
     clearTimeout(timeout);
-    timeout = setTimeout(refresh, delayMs);
+    timeout = setTimeout(refreshAndReschedule, delayMs);
   }
 
-  function refresh(): void {
+  function refreshAndReschedule(): void {
     actions.refreshTime();
     scheduleRefresh();
   }
 
-  const unsubscribeFromClock = clock.subscribe(refresh);
+  const unsubscribeFromClock = clock.subscribe(refreshAndReschedule);
   const unsubscribeFromStore = store.subscribe((state, previous) => {
     if (state.data.timer !== previous.data.timer) scheduleRefresh();
   });

@@ -1,6 +1,5 @@
 export const SCREEN_GUTTER = 20;
 export const MAX_CONTENT_WIDTH = 600;
-export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_SCALE = 0.96;
 
 export const DURATION_MS = { fast: 180, normal: 280, slow: 420 };

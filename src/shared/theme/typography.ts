@@ -28,7 +28,7 @@ export type TextVariant = keyof typeof TEXT_PRESETS;
 const LINE_HEIGHT_RATIOS: Record<Script, number> = { latin: 1.34, arabic: 1.55 };
 
 /** On a phone, each weight of a custom font is a family of its own. */
-export function getFontFamily(script: Script, weight: FontWeight): string {
+function getFontFamily(script: Script, weight: FontWeight): string {
   return `${script}-${weight}`;
 }
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { AppData } from '@/domain/appData';
-import type { Language, Settings } from '@/domain/schemas/settings';
+import type { LanguageCode, Settings } from '@/domain/schemas/settings';
 import { createLocalizer, type Localizer } from '@/shared/i18n/localizer';
 
 import { createSampleData } from '../../../dev/sampleData/sampleData';
@@ -29,7 +29,7 @@ export function withoutRecords({ settings }: AppData): AppData {
   return buildData({ settings });
 }
 
-export async function openScene(page: Page, scene: Scene, lang: Language, width = 390) {
+export async function openScene(page: Page, scene: Scene, lang: LanguageCode, width = 390) {
   const { settings } = buildData({ settings: { lang } });
   const sampleData = createSampleData({ nowMs: NOW_MS, settings });
   const data = scene.getData?.(sampleData) ?? sampleData;
