@@ -31,7 +31,7 @@ export function AlertControls() {
             <PanelButton
               key={id}
               label={`${new Date(atMs).toString().slice(4, 21)}: ${title}\n${body}`}
-              onPress={() => previewTapBuffer.publish(target)}
+              onPress={() => previewTapBuffer.publishTap(target)}
             />
           ))}
         </PanelRow>
@@ -40,7 +40,7 @@ export function AlertControls() {
         <PanelRow title="Countdown">
           <PanelButton
             label={`${countdown.title}\n${countdown.body}`}
-            onPress={() => previewTapBuffer.publish({ screen: 'focus' })}
+            onPress={() => previewTapBuffer.publishTap({ screen: 'focus' })}
           />
           {action && (
             <PanelButton

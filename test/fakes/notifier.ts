@@ -77,7 +77,7 @@ export function createFakeNotifier() {
         delivered.set(notification.id, notification);
       }
     },
-    tap: ({ options }: FakeNotification) => tapBuffer.publish(options.target),
+    tap: ({ options }: FakeNotification) => tapBuffer.publishTap(options.target),
     /** Needs `registerAlertHandlers`. */
     emitEvent: (event: NotifierEvent) => handleEvent(event),
   };

@@ -14,12 +14,15 @@ export interface SessionTotals {
   completedCount: number;
   /** The dates that have a completed session. */
   activeDates: Set<DateKey>;
-  minutesByDate: Map<DateKey, number>;
   minutesByTask: Map<string, number>;
   /** By the check-in at the start of the session. */
   minutesByEnergy: Map<Energy, number>;
   /** By local hour, from 0 to 23. */
   minutesByHour: Map<number, number>;
+}
+
+export interface DailySessionTotals extends SessionTotals {
+  minutesByDate: Map<DateKey, number>;
 }
 
 const NO_SESSIONS: Session[] = [];
@@ -34,7 +37,6 @@ function createEmptyTotals(): SessionTotals {
     sessionCount: 0,
     completedCount: 0,
     activeDates: new Set(),
-    minutesByDate: new Map(),
     minutesByTask: new Map(),
     minutesByEnergy: new Map(),
     minutesByHour: new Map(),
@@ -51,8 +53,8 @@ function addToHours(minutesByHour: Map<number, number>, startMinute: number, min
 }
 
 /** Cached by the identity of `sessions`, so an unchanged month is read once. */
-export const sumSessions = memoizeByReference((sessions: Session[]): SessionTotals => {
-  const totals = createEmptyTotals();
+export const sumSessions = memoizeByReference((sessions: Session[]): DailySessionTotals => {
+  const totals = { ...createEmptyTotals(), minutesByDate: new Map<DateKey, number>() };
   for (const session of sessions) {
     const minutes = toWholeMinutes(session.actualFocusSec);
     totals.minutes += minutes;
@@ -69,7 +71,7 @@ export const sumSessions = memoizeByReference((sessions: Session[]): SessionTota
   return totals;
 });
 
-export function getMonthTotals(months: SessionsByMonth, month: MonthKey): SessionTotals {
+export function getMonthTotals(months: SessionsByMonth, month: MonthKey): DailySessionTotals {
   return sumSessions(months[month] ?? NO_SESSIONS);
 }
 
@@ -89,7 +91,6 @@ export const sumMonths = memoizeByReference((months: SessionsByMonth): SessionTo
     totals.sessionCount += month.sessionCount;
     totals.completedCount += month.completedCount;
     month.activeDates.forEach((date) => totals.activeDates.add(date));
-    mergeMap(totals.minutesByDate, month.minutesByDate);
     mergeMap(totals.minutesByTask, month.minutesByTask);
     mergeMap(totals.minutesByEnergy, month.minutesByEnergy);
     mergeMap(totals.minutesByHour, month.minutesByHour);

@@ -1,6 +1,6 @@
 import { listDates, shiftDate, type DateKey } from '../dateKey';
 import { DAYS_PER_WEEK } from './periods';
-import { getMinutesOn, sumSessions, type SessionTotals } from './sessionTotals';
+import { getMinutesOn, sumSessions, type DailySessionTotals } from './sessionTotals';
 import { isDateLocked, type VisibleHistory } from './visibleHistory';
 import { listSessionsBetween } from '../history/sessionsByMonth';
 import { sumBy } from '../numbers';
@@ -10,7 +10,7 @@ export interface WeekStatistics {
   /** The first date that `totals` covers. It follows the locked dates of the week. */
   firstDate: DateKey;
   lastDate: DateKey;
-  totals: SessionTotals;
+  totals: DailySessionTotals;
   /**
    * The change against the same weekdays of the previous week, up to the weekday of `today`.
    * Null if one of those dates is locked, or if they have no minutes.

@@ -5,18 +5,18 @@ export function createTapBuffer() {
   let listener: ((target: TapTarget) => void) | null = null;
   let bufferedTarget: TapTarget | null = null;
 
-  function publishState(target: TapTarget): void {
+  function publishTap(target: TapTarget): void {
     bufferedTarget = listener ? null : target;
     listener?.(target);
   }
 
   function subscribe(nextListener: (target: TapTarget) => void): () => void {
     listener = nextListener;
-    if (bufferedTarget) publishState(bufferedTarget);
+    if (bufferedTarget) publishTap(bufferedTarget);
     return () => {
       if (listener === nextListener) listener = null;
     };
   }
 
-  return { publishState, subscribe };
+  return { publishTap, subscribe };
 }

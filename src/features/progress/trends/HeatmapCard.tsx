@@ -6,7 +6,7 @@ import {
   type DateKey,
   type MonthKey,
 } from '@/domain/dateKey';
-import type { SessionTotals } from '@/domain/statistics/sessionTotals';
+import type { DailySessionTotals } from '@/domain/statistics/sessionTotals';
 import { AppText } from '@/shared/components/AppText';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useAppState, useSetting } from '@/shared/store/RuntimeContext';
@@ -20,7 +20,7 @@ const CELL_STYLE = { flex: 1, aspectRatio: 1, borderRadius: 2 };
 
 interface HeatmapMonth {
   month: MonthKey;
-  totals: SessionTotals;
+  totals: DailySessionTotals;
 }
 
 interface MonthGridProps extends HeatmapMonth {

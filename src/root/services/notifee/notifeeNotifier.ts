@@ -78,7 +78,8 @@ export function createNotifeeNotifier(): Notifier {
       await notifee.displayNotification(createCountdownNotification(content));
     },
 
-    registerEventHandler: (handleEvent) => registerNotifeeListeners(handleEvent, tapBuffer.publish),
+    registerEventHandler: (handleEvent) =>
+      registerNotifeeListeners(handleEvent, tapBuffer.publishTap),
 
     subscribeToTaps: tapBuffer.subscribe,
   };
