@@ -13,7 +13,7 @@ test('a new user adds a task, completes a session, and keeps the reward after a 
   await getControl(page, 'Start').click();
   await expect(getControl(page, 'New session', 'heading')).toBeVisible();
   await getControl(page, 'Start').click();
-  await getControl(page, 'Not now').click();
+  await expect(page.getByRole('timer').first()).toBeVisible();
 
   await pressPanelButton(page, '+25 min');
   await expect(page.getByTestId('confetti')).toBeAttached();
