@@ -200,6 +200,18 @@ describe('damaged data', () => {
     expect([...app.services.storage.values.values()]).toContain(TRUNCATED_TEXT);
   });
 
+  test('the notice outlasts a rewrite of the damaged key and the loading of the history', async () => {
+    const storage = createStorage({ sessions: [buildSession({ date: '2025-03-01' })] });
+    storage.values.set(PROJECTS_KEY, TRUNCATED_TEXT);
+    const app = await launchOn(storage);
+
+    app.actions.saveProject(buildProject());
+    void app.actions.loadHistory();
+    await flushAsyncWork(SECOND_MS);
+
+    expect(app.store.getState().hasSkippedRecords).toBe(true);
+  });
+
   test('a dismissed notice does not return, and the raw text remains', async () => {
     const { actions, services } = await launchWithProjectsText(TRUNCATED_TEXT);
 

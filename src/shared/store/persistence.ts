@@ -24,7 +24,7 @@ export function createPersistence(store: AppStore, repository: Repository) {
   function publishShards(shards: HistoryShard[]): void {
     store.setState((state) => ({
       data: repository.mergeShards(state.data, shards),
-      hasSkippedRecords: repository.hasDamagedValues(),
+      hasSkippedRecords: state.hasSkippedRecords || repository.hasDamagedValues(),
     }));
   }
 

@@ -52,7 +52,7 @@ export const historyMessages = defineMessages({
     editSession: 'Modifier la session',
     startTime: 'Heure de début',
     afterMidnight: 'Après minuit, le %{date}',
-    outcomeHint: 'Terminée dès la moitié du temps prévu',
+    outcomeHint: 'La moitié du temps prévu suffit',
     rewardsNote:
       'Cela modifie vos graphiques et l’avancement du projet. Vos XP, vos badges et votre série ne changent pas.',
     futureError: 'Cette session se terminerait dans le futur. Choisissez un début plus tôt.',
