@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 
 import { useHaptics } from '@/shared/hooks/useHaptics';
-import { createLocalizer } from '@/shared/i18n/localizer';
+import { getCurrentLocalizer } from '@/shared/i18n/currentLocalizer';
 import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useOverlays } from '@/shared/overlays/OverlayContext';
 import { useRuntime } from '@/shared/store/RuntimeContext';
@@ -11,8 +11,8 @@ import { useFailureDialog } from './useFailureDialog';
 
 /** Runs an action that replaces all data, and reports its success or failure to the user. */
 export function useDataReplacement(kind: 'restore' | 'delete') {
-  const { store } = useRuntime();
-  const { t, uses24HourClock } = useLocalizer();
+  const runtime = useRuntime();
+  const { t } = useLocalizer();
   const { showToast } = useOverlays();
   const playHaptic = useHaptics();
   const showFailure = useFailureDialog();
@@ -20,7 +20,7 @@ export function useDataReplacement(kind: 'restore' | 'delete') {
 
   function reportSuccess(): void {
     // The replacement may have changed the language since `t` was captured.
-    const localizer = createLocalizer(store.getState().data.settings, uses24HourClock);
+    const localizer = getCurrentLocalizer(runtime);
     playHaptic('success');
     showToast({ icon: CircleCheck, message: localizer.t(`backup.succeeded_${kind}`) });
   }

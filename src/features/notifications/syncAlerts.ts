@@ -1,6 +1,6 @@
 import { getAlertId, listExpectedAlerts } from '@/domain/notifications/expectedAlerts';
 import { getExpectedCountdown } from '@/domain/notifications/expectedCountdown';
-import { createLocalizer } from '@/shared/i18n/localizer';
+import { getCurrentLocalizer } from '@/shared/i18n/currentLocalizer';
 import type { AppStore } from '@/shared/store/appState';
 import type { Runtime } from '@/shared/store/runtime';
 
@@ -27,10 +27,11 @@ function getSyncQueue({ store, services }: Runtime): SyncQueue {
   return queue;
 }
 
-function getExpectedNotifications({ store, services }: Runtime): ExpectedNotifications {
+function getExpectedNotifications(runtime: Runtime): ExpectedNotifications {
+  const { store, services } = runtime;
   const { data } = store.getState();
   const nowMs = services.clock.getNowMs();
-  const localizer = createLocalizer(data.settings, services.getDeviceLocale().uses24HourClock);
+  const localizer = getCurrentLocalizer(runtime);
   const alerts = listExpectedAlerts(data, nowMs);
   const dueAlerts = alerts.filter(({ atMs }) => atMs <= nowMs);
   const countdown = getExpectedCountdown(data, nowMs);

@@ -1,6 +1,7 @@
 import type { AppData } from '@/domain/appData';
 import { endExpiredSession } from '@/domain/timer/sessionEnd';
-import { createLocalizer, type Localizer } from '@/shared/i18n/localizer';
+import { getCurrentLocalizer } from '@/shared/i18n/currentLocalizer';
+import type { Localizer } from '@/shared/i18n/localizer';
 import type { Runtime } from '@/shared/store/runtime';
 
 /** The inputs of every widget state. */
@@ -15,9 +16,8 @@ export function advanceContext(context: WidgetContext, nowMs: number): WidgetCon
   return { ...context, nowMs, data: endExpiredSession(context.data, nowMs) };
 }
 
-export function getWidgetContext({ store, services }: Runtime): WidgetContext {
-  const { data } = store.getState();
-  const nowMs = services.clock.getNowMs();
-  const localizer = createLocalizer(data.settings, services.getDeviceLocale().uses24HourClock);
-  return { data: endExpiredSession(data, nowMs), nowMs, localizer };
+export function getWidgetContext(runtime: Runtime): WidgetContext {
+  const nowMs = runtime.services.clock.getNowMs();
+  const data = endExpiredSession(runtime.store.getState().data, nowMs);
+  return { data, nowMs, localizer: getCurrentLocalizer(runtime) };
 }
