@@ -27,6 +27,16 @@ export function toLocalTime(date: DateKey, minuteOfDay = 12 * 60): Date {
   return new Date(utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate(), 0, minuteOfDay);
 }
 
+/** Returns a time with the wall clock `minuteOfDay`, on a date without a daylight-saving change. */
+export function toTimeOfDay(minuteOfDay: number): Date {
+  return toLocalTime('2001-01-10', minuteOfDay);
+}
+
+/** The inverse of `getDateKey`: a time before `dayStartHour` lies on the date after `date`. */
+export function toCalendarDate(date: DateKey, minuteOfDay: number, dayStartHour: number): DateKey {
+  return minuteOfDay < dayStartHour * 60 ? shiftDate(date, 1) : date;
+}
+
 export function shiftDate(date: DateKey, dayCount: number): DateKey {
   return fromUtcMs(toUtcMs(date) + dayCount * DAY_MS);
 }

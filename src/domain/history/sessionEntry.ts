@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { getDateKey, shiftDate, toLocalTime } from '../dateKey';
+import { getDateKey, toCalendarDate, toLocalTime } from '../dateKey';
 import { createNumberFieldSchema, dateKeySchema, minuteOfDaySchema } from '../schemas/fields';
 import type { Session } from '../schemas/session';
 import type { Settings } from '../schemas/settings';
@@ -22,14 +22,6 @@ const sessionEntrySchema = z.object({
 
 /** The values of a history row that the user can enter. */
 export type SessionEntry = z.output<typeof sessionEntrySchema>;
-
-/** Returns the calendar date of the start: a time before `dayStartHour` follows midnight. */
-export function getCalendarDate(
-  { date, startMinute }: Pick<SessionEntry, 'date' | 'startMinute'>,
-  dayStartHour: number,
-) {
-  return startMinute < dayStartHour * 60 ? shiftDate(date, 1) : date;
-}
 
 /** Returns the date and start time of a session that starts at `timeMs`. */
 export function getSessionStart(timeMs: number, dayStartHour: number) {
@@ -72,7 +64,7 @@ export function applySessionEntry(
   const isSameLength = actualFocusMin === toWholeMinutes(session.actualFocusSec);
   const startedAtMs = isSameStart
     ? session.startedAtMs
-    : toLocalTime(getCalendarDate(entry, dayStartHour), startMinute).getTime();
+    : toLocalTime(toCalendarDate(entry.date, startMinute, dayStartHour), startMinute).getTime();
   const actualFocusSec = isSameLength ? session.actualFocusSec : actualFocusMin * 60;
   const focusMs = actualFocusSec * SECOND_MS;
   const state = countsAsCompleted(focusMs, plannedFocusMin) ? 'completed' : 'abandoned';

@@ -1,5 +1,12 @@
 import type { AppData } from '../appData';
-import { getDateKey, listDates, shiftDate, toLocalTime, type DateKey } from '../dateKey';
+import {
+  getDateKey,
+  listDates,
+  shiftDate,
+  toCalendarDate,
+  toLocalTime,
+  type DateKey,
+} from '../dateKey';
 import { canUseReminders } from '../freeLimits';
 import { listSessionsBetween, type SessionsByMonth } from '../history/sessionsByMonth';
 import { listDueSessions } from '../plannedSessions';
@@ -38,10 +45,8 @@ export function getUsualFocusHour(months: SessionsByMonth, today: DateKey): numb
   return dayCounts.indexOf(Math.max(...dayCounts));
 }
 
-/** A time before the day start belongs to `date` but lies on the next calendar date. */
 function getTimeOnDate(date: DateKey, minuteOfDay: number, dayStartHour: number): number {
-  const calendarDate = minuteOfDay < dayStartHour * 60 ? shiftDate(date, 1) : date;
-  return toLocalTime(calendarDate, minuteOfDay).getTime();
+  return toLocalTime(toCalendarDate(date, minuteOfDay, dayStartHour), minuteOfDay).getTime();
 }
 
 /** Uses the chosen time if there is no usual hour, or if it lies in quiet hours. */

@@ -60,7 +60,7 @@ function PresetTile({ name, draft }: { name: PresetDraft['choice']; draft: Prese
 /** The three presets and the custom lengths. */
 export function PresetPicker({ draft }: { draft: PresetDraft }) {
   const { t } = useLocalizer();
-  const fieldProps = { suffix: t('focus.minutesUnit'), className: 'flex-1' };
+  const fieldProps = { suffix: t('common.minutesUnit'), className: 'flex-1' };
   return (
     <>
       <View role="radiogroup" aria-label={t('focus.length')} className="gap-3">

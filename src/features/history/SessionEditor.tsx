@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
 
-import { getCalendarDate } from '@/domain/history/sessionEntry';
+import { toCalendarDate } from '@/domain/dateKey';
 import type { Session } from '@/domain/schemas/session';
 import { EditorFrame } from '@/features/tasks/forms/EditorFrame';
 import { AppText } from '@/shared/components/AppText';
@@ -27,7 +27,7 @@ export function SessionEditor({ session, isStored }: { session: Session; isStore
   const editor = useSessionForm(session, isStored);
   const { frameProps, previewSession, getInputProps } = editor;
   const { values, errors } = editor.form;
-  const calendarDate = getCalendarDate(values, dayStartHour);
+  const calendarDate = toCalendarDate(values.date, values.startMinute, dayStartHour);
   const afterMidnightHint = t('history.afterMidnight', {
     date: formatDate(calendarDate, 'dayMonthShort'),
   });
@@ -76,13 +76,13 @@ export function SessionEditor({ session, isStored }: { session: Session; isStore
       <View className="flex-row gap-3">
         <NumberField
           label={t('history.planned')}
-          suffix={t('tasks.minutesUnit')}
+          suffix={t('common.minutesUnit')}
           className="flex-1"
           {...getInputProps('plannedFocusMin')}
         />
         <NumberField
           label={t('history.actual')}
-          suffix={t('tasks.minutesUnit')}
+          suffix={t('common.minutesUnit')}
           className="flex-1"
           {...getInputProps('actualFocusMin')}
           onChangeText={editor.changeActualMinutes}

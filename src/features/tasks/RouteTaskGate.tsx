@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import type { Task } from '@/domain/schemas/task';
 import { PendingHistoryScreen } from '@/features/history/PendingHistory';
 import { NotFoundScreen } from '@/shared/layouts/NotFoundScreen';
-import { useAppState, useTask } from '@/shared/store/RuntimeContext';
+import { useIsHistoryLoaded, useTask } from '@/shared/store/RuntimeContext';
 
 /**
  * Renders `screen` with the task of the route's `id` parameter. A closed task is absent until the
@@ -12,7 +12,7 @@ import { useAppState, useTask } from '@/shared/store/RuntimeContext';
  */
 export function RouteTaskGate({ screen: Screen }: { screen: ComponentType<{ task: Task }> }) {
   const task = useTask(useLocalSearchParams<{ id: string }>().id);
-  const isHistoryLoaded = useAppState((state) => state.historyStatus === 'ready');
+  const isHistoryLoaded = useIsHistoryLoaded();
   if (task) return <Screen task={task} />;
   return isHistoryLoaded ? <NotFoundScreen /> : <PendingHistoryScreen />;
 }

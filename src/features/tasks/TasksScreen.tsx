@@ -14,7 +14,7 @@ import { useLocalizer } from '@/shared/i18n/LocalizerContext';
 import { useTabContentStyle } from '@/shared/layouts/tabLayout';
 import { TabFrame, TabTitle } from '@/shared/layouts/TabScreen';
 import { routes } from '@/shared/navigation/routes';
-import { useAppState } from '@/shared/store/RuntimeContext';
+import { useAppState, useIsHistoryLoaded } from '@/shared/store/RuntimeContext';
 
 import { ADD_BUTTON_CLEARANCE, AddTaskButton } from './list/AddTaskButton';
 import { EmptyTaskList } from './list/EmptyTaskList';
@@ -32,7 +32,7 @@ export function TasksScreen() {
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   // The controls respond first, and the list follows.
   const listFilter = useDeferredValue(filter);
-  const isHistoryLoaded = useAppState((state) => state.historyStatus === 'ready');
+  const isHistoryLoaded = useIsHistoryLoaded();
   const isListLoaded = isHistoryLoaded || listFilter.status === 'open';
   const tasks = useMemo(
     () => (isListLoaded ? listMatchingTasks(taskBuckets, listFilter) : []),

@@ -3,7 +3,7 @@ import { ar } from 'date-fns/locale/ar';
 import { enUS } from 'date-fns/locale/en-US';
 import { fr } from 'date-fns/locale/fr';
 
-import { toLocalTime, type DateKey } from '@/domain/dateKey';
+import { toLocalTime, toTimeOfDay, type DateKey } from '@/domain/dateKey';
 import type { LanguageCode } from '@/domain/schemas/settings';
 
 const DATE_LOCALES = { en: enUS, fr, ar };
@@ -27,9 +27,6 @@ const DATE_PATTERNS = {
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
-/** A date without a daylight-saving change in any time zone. */
-const REFERENCE_DATE = '2001-01-10';
-
 export function createDateFormats(
   language: LanguageCode,
   uses24HourClock: boolean,
@@ -48,7 +45,7 @@ export function createDateFormats(
 
   return {
     formatTime,
-    formatMinuteOfDay: (minute: number) => formatTime(toLocalTime(REFERENCE_DATE, minute)),
+    formatMinuteOfDay: (minute: number) => formatTime(toTimeOfDay(minute)),
     formatDate: (date: DateKey, style: DateStyle) =>
       formatPattern(toLocalTime(date), DATE_PATTERNS[style]),
   };

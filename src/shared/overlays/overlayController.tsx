@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { createStore } from 'zustand/vanilla';
 
-import { getDateKey, toLocalTime, type DateKey } from '@/domain/dateKey';
+import { getDateKey, toLocalTime, toTimeOfDay, type DateKey } from '@/domain/dateKey';
 import { getMinuteOfDay } from '@/domain/time';
 import type { DateTimePickerComponent } from '@/shared/services/dateTimePicker';
 
@@ -30,9 +30,6 @@ interface DatePickerOptions {
   min?: DateKey;
   max?: DateKey;
 }
-
-/** A date without a daylight-saving change in any time zone. */
-const TIME_PICKER_DATE = '2001-01-10';
 
 /** Shows one modal and one toast at a time. A modal resolves to null if it is cancelled. */
 export function createOverlayController(DateTimePicker: DateTimePickerComponent) {
@@ -83,12 +80,7 @@ export function createOverlayController(DateTimePicker: DateTimePickerComponent)
   /** `value` and the result are minutes since midnight. */
   async function pickTime({ title, value }: { title: string; value: number }) {
     const time = await showModal<Date>((onClose) => (
-      <DateTimePicker
-        mode="time"
-        title={title}
-        value={toLocalTime(TIME_PICKER_DATE, value)}
-        onClose={onClose}
-      />
+      <DateTimePicker mode="time" title={title} value={toTimeOfDay(value)} onClose={onClose} />
     ));
     return time && getMinuteOfDay(time.getTime());
   }

@@ -34,6 +34,11 @@ export function useSetting<Name extends keyof Settings>(name: Name): Settings[Na
   return useAppState((state) => state.data.settings[name]);
 }
 
+/** Returns false while `data` lacks closed tasks and older sessions. */
+export function useIsHistoryLoaded(): boolean {
+  return useAppState((state) => state.historyStatus === 'ready');
+}
+
 export function useTask(taskId: string | null | undefined): Task | undefined {
   return useAppState((state) => (taskId ? findTask(state.data.taskBuckets, taskId) : undefined));
 }

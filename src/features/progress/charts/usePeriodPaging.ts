@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAppState } from '@/shared/store/RuntimeContext';
+import { useIsHistoryLoaded } from '@/shared/store/RuntimeContext';
 
 export interface PeriodPaging {
   /** 0 is the period that contains today, and each higher index is one period earlier. */
@@ -11,7 +11,7 @@ export interface PeriodPaging {
 
 /** Stays on page 0 until the history is loaded, since an earlier page could lack a month. */
 export function usePeriodPaging(pageCount: number): PeriodPaging {
-  const isHistoryReady = useAppState((state) => state.historyStatus === 'ready');
+  const isHistoryReady = useIsHistoryLoaded();
   const [requestedIndex, setPageIndex] = useState(0);
   const lastIndex = isHistoryReady ? pageCount - 1 : 0;
   const pageIndex = Math.min(requestedIndex, lastIndex);

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { Task } from '@/domain/schemas/task';
 import { PendingHistoryScreen } from '@/features/history/PendingHistory';
 import { NotFoundScreen } from '@/shared/layouts/NotFoundScreen';
-import { useAppState, useTask } from '@/shared/store/RuntimeContext';
+import { useIsHistoryLoaded, useTask } from '@/shared/store/RuntimeContext';
 
 import { TaskEditor } from './TaskEditor';
 
@@ -22,7 +22,7 @@ function StoredTaskEditor({ initialTask }: { initialTask: Task | undefined }) {
 
 export function EditTaskScreen() {
   const task = useTask(useLocalSearchParams<{ id: string }>().id);
-  const isHistoryLoaded = useAppState((state) => state.historyStatus === 'ready');
+  const isHistoryLoaded = useIsHistoryLoaded();
   return task || isHistoryLoaded ? (
     <StoredTaskEditor initialTask={task} />
   ) : (

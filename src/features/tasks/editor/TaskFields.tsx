@@ -35,7 +35,7 @@ export function EstimateField(inputProps: EstimateFieldProps) {
   const { value, onChangeText } = inputProps;
   return (
     <>
-      <NumberField label={t('tasks.estimate')} suffix={t('tasks.minutesUnit')} {...inputProps} />
+      <NumberField label={t('tasks.estimate')} suffix={t('common.minutesUnit')} {...inputProps} />
       <View role="radiogroup" aria-label={t('tasks.commonLengths')} className="mt-1">
         <ScrollRow gap={6}>
           {COMMON_ESTIMATES_MIN.map((minutes) => (

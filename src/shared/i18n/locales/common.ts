@@ -25,6 +25,7 @@ export const commonMessages = defineMessages({
     energy_low: 'Low',
     energy_medium: 'Medium',
     energy_high: 'High',
+    minutesUnit: 'min',
     minutesShort: { one: '%{count} min', other: '%{count} min' },
     minutes: { one: '%{count} minute', other: '%{count} minutes' },
     days: { one: '%{count} day', other: '%{count} days' },
@@ -80,6 +81,7 @@ export const commonMessages = defineMessages({
     energy_low: 'Faible',
     energy_medium: 'Moyenne',
     energy_high: 'Élevée',
+    minutesUnit: 'min',
     minutesShort: { one: '%{count} min', other: '%{count} min' },
     minutes: { one: '%{count} minute', other: '%{count} minutes' },
     days: { one: '%{count} jour', other: '%{count} jours' },
@@ -138,6 +140,7 @@ export const commonMessages = defineMessages({
     energy_low: 'منخفضة',
     energy_medium: 'متوسطة',
     energy_high: 'عالية',
+    minutesUnit: 'دقيقة',
     minutesShort: {
       zero: '%{count} دقيقة',
       one: 'دقيقة',
